@@ -1,0 +1,50 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"dueout.app/server/internal/apperror"
+	"dueout.app/server/internal/openapi"
+)
+
+// statusClientClosedRequest is the conventional log status for a request that its client abandoned.
+const statusClientClosedRequest = 499
+
+// writeError ends the request with err. Only the text of an apperror.Error reaches the client.
+func writeError(c *gin.Context, err error) {
+	if errors.Is(err, context.Canceled) {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
+	publicError, ok := errors.AsType[*apperror.Error](err)
+	if !ok {
+		publicError = apperror.New(apperror.InternalError, "internal server error")
+	}
+	status := statusByErrorCode[publicError.Code]
+	if status >= http.StatusInternalServerError {
+		_ = c.Error(err)
+	}
+	c.AbortWithStatusJSON(status, openapi.Error{Code: publicError.Code, Message: publicError.Message, Details: publicError.Details})
+}
+
+// writeNoContent ends the request with 204, or with err when it is not nil.
+func writeNoContent(c *gin.Context, err error) {
+	if err != nil {
+		writeError(c, err)
+		return
+	}
+	c.Status(http.StatusNoContent)
+}
+
+// mapSlice converts each element. The result is never nil, so it encodes as a JSON array.
+func mapSlice[Source, Target any](elements []Source, convertElement func(Source) Target) []Target {
+	converted := make([]Target, len(elements))
+	for index, element := range elements {
+		converted[index] = convertElement(element)
+	}
+	return converted
+}
