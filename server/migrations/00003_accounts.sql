@@ -39,5 +39,14 @@ CREATE TABLE follows (
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
 
+CREATE TABLE feedback (
+  id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL PRIMARY KEY,
+  user_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NULL,
+  text TEXT NOT NULL,
+  app_version VARCHAR(32) NOT NULL,
+  created_at DATETIME(3) NOT NULL,
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
+
 -- +goose Down
-DROP TABLE follows, preferences, users;
+DROP TABLE feedback, follows, preferences, users;

@@ -61,3 +61,8 @@ type Follow struct {
 	// DeletedAt is not a gorm.DeletedAt, which would hide deletions from sync.
 	DeletedAt *time.Time
 }
+
+// IsLive reports whether the follow exists and is not deleted, whatever its state.
+func (f Follow) IsLive() bool {
+	return f.ID != "" && f.DeletedAt == nil
+}

@@ -20,7 +20,7 @@ type User struct {
 	// Email is set only once an emailed code has proved the address.
 	Email            *string
 	PremiumExpiresAt *time.Time
-	// FollowRevision is the sync cursor. It changes only under a lock on this row.
+	// FollowRevision counts the transactions that changed follows. It changes only under a lock on this row.
 	FollowRevision int64
 	CreatedAt      time.Time
 }

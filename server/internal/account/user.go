@@ -1,0 +1,50 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"dueout.app/server/internal/apperror"
+	"dueout.app/server/internal/model"
+)
+
+// Profile is the account as one session sees it.
+type Profile struct {
+	User           model.User        `gorm:"embedded"`
+	Preferences    model.Preferences `gorm:"embedded"`
+	HasDeviceToken bool
+}
+
+// LoadProfile reads the session's account in one query, because every sync poll calls it.
+func (s *Service) LoadProfile(ctx context.Context, session model.Session) (Profile, error) {
+	var profile Profile
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT users.*, preferences.*, device_tokens.session_id IS NOT NULL AS has_device_token
+		FROM users
+		JOIN preferences ON preferences.user_id = users.id
+		LEFT JOIN device_tokens ON device_tokens.session_id = ?
+		WHERE users.id = ?`, session.ID, session.UserID).Take(&profile).Error
+	return profile, convertLoadError(err)
+}
+
+// LockUser reads the user's row and locks it until tx ends.
+func LockUser(tx *gorm.DB, userID string) (model.User, error) {
+	var user model.User
+	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&user, "id = ?", userID).Error
+	return user, convertLoadError(err)
+}
+
+// convertLoadError ends the session of a request whose account was deleted after authentication.
+func convertLoadError(err error) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return apperror.New(apperror.Unauthorized, "the account no longer exists")
+	}
+	if err != nil {
+		return fmt.Errorf("load account: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,82 @@
+package follow
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"dueout.app/server/internal/account"
+	"dueout.app/server/internal/database"
+	"dueout.app/server/internal/model"
+)
+
+const insertBatchSize = 1000
+
+// userTransaction holds the lock on a user's row. Every follow write runs in one, which keeps
+// the follow counts exact and makes revisions commit in order.
+type userTransaction struct {
+	db   *gorm.DB
+	user model.User
+	now  time.Time
+}
+
+func (s *Service) runUserTransaction(ctx context.Context, userID string, operation func(userTransaction) error) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		return operation(userTransaction{db: tx, user: user, now: s.now()})
+	})
+}
+
+func (tx userTransaction) isPremium() bool {
+	return tx.user.GetTier(tx.now) == model.TierPremium
+}
+
+// loadFollows returns the user's follows by id, including deleted ones.
+func (tx userTransaction) loadFollows(followIDs ...string) (map[string]model.Follow, error) {
+	var follows []model.Follow
+	if err := tx.db.Find(&follows, "user_id = ? AND id IN ?", tx.user.ID, followIDs).Error; err != nil {
+		return nil, fmt.Errorf("load follows: %w", err)
+	}
+	followsByID := make(map[string]model.Follow, len(follows))
+	for _, follow := range follows {
+		followsByID[follow.ID] = follow
+	}
+	return followsByID, nil
+}
+
+func (tx userTransaction) countLiveFollows() (map[model.Category]int, error) {
+	var categories []model.Category
+	err := tx.db.Model(&model.Follow{}).Where("user_id = ? AND deleted_at IS NULL", tx.user.ID).Pluck("category", &categories).Error
+	if err != nil {
+		return nil, fmt.Errorf("count follows: %w", err)
+	}
+	followCounts := map[model.Category]int{}
+	for _, category := range categories {
+		followCounts[category]++
+	}
+	return followCounts, nil
+}
+
+// storeFollows sets the UserID and Revision of follows, and inserts or replaces their rows.
+func (tx userTransaction) storeFollows(follows ...*model.Follow) error {
+	if len(follows) == 0 {
+		return nil
+	}
+	revision := tx.user.FollowRevision + 1
+	for _, follow := range follows {
+		follow.UserID, follow.Revision = tx.user.ID, revision
+	}
+	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(follows, insertBatchSize).Error; err != nil {
+		return fmt.Errorf("store follows: %w", err)
+	}
+	if err := tx.db.Model(&model.User{ID: tx.user.ID}).Update("follow_revision", revision).Error; err != nil {
+		return fmt.Errorf("store follow revision: %w", err)
+	}
+	return nil
+}

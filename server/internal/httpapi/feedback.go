@@ -1,0 +1,15 @@
+package httpapi
+
+import (
+	"github.com/gin-gonic/gin"
+
+	"dueout.app/server/internal/openapi"
+)
+
+func (h *handler) SendFeedback(c *gin.Context) {
+	var request openapi.FeedbackRequest
+	if !bindJSON(c, &request) {
+		return
+	}
+	writeNoContent(c, h.Feedback.SaveFeedback(c.Request.Context(), getSession(c).UserID, request.Text, request.AppVersion))
+}
