@@ -3,71 +3,73 @@ package auth
 
 import (
 	"context"
-	"crypto/rand"
 	"crypto/sha256"
 	"errors"
 	"fmt"
-	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/config"
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
-const sessionLifetime = 90 * 24 * time.Hour
-
-// MailSender delivers a sign-in code.
+// MailSender delivers a sign-in code. It returns when ctx ends, and its errors omit email, because they are logged.
 type MailSender interface {
 	SendSignInCode(ctx context.Context, email, code string) error
 }
 
 // OIDCSettings configure social sign-in.
 type OIDCSettings struct {
-	Providers    []config.OIDCProvider
-	PublicURL    string
+	Providers []config.OIDCProvider
+	// PublicURL is the base of the callback URL that is registered with each provider.
+	PublicURL string
+	// RedirectURIs are the app addresses that may receive an authorization code.
 	RedirectURIs []string
 }
 
 // Service signs users in.
 type Service struct {
-	db  *gorm.DB
-	now model.Clock
+	db           *gorm.DB
+	mailSender   MailSender
+	providers    []*Provider
+	redirectURIs []string
+	now          model.Clock
 }
 
-// NewService returns a Service on db.
-func NewService(db *gorm.DB, _ MailSender, _ OIDCSettings, now model.Clock) *Service {
-	return &Service{db: db, now: now}
+// NewService returns a Service on db. It contacts no provider.
+func NewService(db *gorm.DB, mailSender MailSender, settings OIDCSettings, now model.Clock) *Service {
+	service := &Service{db: db, mailSender: mailSender, redirectURIs: settings.RedirectURIs, now: now}
+	for _, providerSettings := range settings.Providers {
+		service.providers = append(service.providers, newProvider(providerSettings, settings.PublicURL))
+	}
+	return service
 }
-
-// NewSMTPSender returns the production MailSender.
-func NewSMTPSender(_, _ string) (MailSender, error) { return nil, errors.ErrUnsupported }
 
 // DeleteExpiredRows removes expired sessions and sign-in attempts.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
-	return s.db.WithContext(ctx).Delete(&model.Session{}, "expires_at <= ?", s.now()).Error
+	now := s.now()
+	return errors.Join(
+		s.deleteRows(ctx, &model.Session{}, "expires_at <= ?", now),
+		s.deleteRows(ctx, &model.EmailCode{}, "created_at <= ?", now.Add(-codeQuotaPeriod)),
+		s.deleteRows(ctx, &model.AuthorizationRequest{}, "expires_at <= ?", now),
+		s.deleteRows(ctx, &model.AuthorizationCode{}, "expires_at <= ?", now),
+		s.deleteRows(ctx, &model.LinkToken{}, "expires_at <= ?", now),
+	)
 }
 
-// CreateSession returns a new session token for userID.
-func (s *Service) CreateSession(ctx context.Context, userID string) (string, error) {
-	token := rand.Text()
-	hash := sha256.Sum256([]byte(token))
-	session := model.Session{ID: uuid.NewString(), UserID: userID, TokenHash: hash[:], CreatedAt: s.now(), ExpiresAt: s.now().Add(sessionLifetime)}
-	return token, s.db.WithContext(ctx).Create(&session).Error
-}
-
-// FindSession returns the unexpired session of token.
-func (s *Service) FindSession(ctx context.Context, token string) (model.Session, error) {
-	hash := sha256.Sum256([]byte(token))
-	var session model.Session
-	err := s.db.WithContext(ctx).Take(&session, "token_hash = ? AND expires_at > ?", hash[:], s.now()).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return session, apperror.New(apperror.Unauthorized, "the session token is unknown or expired")
-	}
+// deleteRows uses a transaction for its isolation level: the default one would lock gaps and block sign-ins.
+func (s *Service) deleteRows(ctx context.Context, rowModel any, condition string, arguments ...any) error {
+	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		return tx.Where(condition, arguments...).Delete(rowModel).Error
+	})
 	if err != nil {
-		return session, fmt.Errorf("find session: %w", err)
+		return fmt.Errorf("delete %T rows: %w", rowModel, err)
 	}
-	return session, nil
+	return nil
+}
+
+func hashSecret(secret string) []byte {
+	hash := sha256.Sum256([]byte(secret))
+	return hash[:]
 }
