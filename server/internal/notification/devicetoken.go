@@ -1,0 +1,102 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+	"regexp"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"dueout.app/server/internal/apperror"
+	"dueout.app/server/internal/database"
+	"dueout.app/server/internal/model"
+)
+
+// timeZonePattern excludes the host-specific file paths that time.LoadLocation also accepts.
+var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+
+// Registration is what a device reports about itself.
+type Registration struct {
+	Token    string
+	Platform string
+	TimeZone string
+}
+
+// SaveDeviceToken sets the token of session and the time zone of its user.
+// Another session that had the same token loses it.
+func (s *Service) SaveDeviceToken(ctx context.Context, session model.Session, registration Registration) error {
+	if err := validateTimeZone(registration.TimeZone); err != nil {
+		return err
+	}
+	now := s.now()
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		user, err := lockUser(tx, session.UserID)
+		if err != nil {
+			return err
+		}
+		if err := updateSchedule(tx, user, registration.TimeZone, now); err != nil {
+			return err
+		}
+		// REPLACE deletes both the row of this session and the row of this token.
+		return tx.Exec("REPLACE INTO device_tokens (session_id, user_id, token, platform, updated_at) VALUES (?, ?, ?, ?, ?)",
+			session.ID, session.UserID, registration.Token, registration.Platform, now).Error
+	})
+}
+
+// DeleteDeviceToken removes the token of sessionID, if it has one.
+func (s *Service) DeleteDeviceToken(ctx context.Context, sessionID string) error {
+	return s.db.WithContext(ctx).Delete(&model.DeviceToken{}, "session_id = ?", sessionID).Error
+}
+
+func validateTimeZone(timeZone string) error {
+	if timeZone != "Local" && timeZonePattern.MatchString(timeZone) {
+		if _, err := time.LoadLocation(timeZone); err == nil {
+			return nil
+		}
+	}
+	return apperror.New(apperror.InvalidTimeZone, "invalid timeZone %q: expected an IANA name such as Europe/London", timeZone)
+}
+
+// lockUser locks the users row of userID and returns the user's preferences.
+func lockUser(tx *gorm.DB, userID string) (model.Preferences, error) {
+	var user model.Preferences
+	if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&model.User{}, "id = ?", userID).Error; err != nil {
+		return user, fmt.Errorf("lock user: %w", err)
+	}
+	if err := tx.Take(&user, "user_id = ?", userID).Error; err != nil {
+		return user, fmt.Errorf("load preferences: %w", err)
+	}
+	return user, nil
+}
+
+// updateSchedule must run before the new token is stored.
+func updateSchedule(tx *gorm.DB, user model.Preferences, timeZone string, now time.Time) error {
+	var tokenCount int64
+	if err := queryLiveTokens(tx, now).Where("device_tokens.user_id = ?", user.UserID).Count(&tokenCount).Error; err != nil {
+		return fmt.Errorf("count device tokens: %w", err)
+	}
+	hasZoneChanged := user.TimeZone != timeZone
+	user.TimeZone = timeZone
+
+	switch {
+	case tokenCount == 0 || user.NextNotifyAt == nil:
+		// The device's local schedule may have shown today's releases. Logging them keeps
+		// a change of hour or zone later today from sending them again.
+		if _, err := newDueReleaseLogger(now).logDueReleases(tx, []model.Preferences{user}); err != nil {
+			return err
+		}
+		user.NextNotifyAt = new(getNextNotifyTime(user, now))
+	case hasZoneChanged:
+		// The hour may already have passed in the new zone.
+		user.NextNotifyAt = &now
+	}
+	return tx.Select("time_zone", "next_notify_at").Updates(&user).Error
+}
+
+// queryLiveTokens selects the device tokens whose sessions are unexpired at now.
+func queryLiveTokens(db *gorm.DB, now time.Time) *gorm.DB {
+	return db.Model(&model.DeviceToken{}).
+		Joins("JOIN sessions ON sessions.id = device_tokens.session_id AND sessions.expires_at > ?", now)
+}
