@@ -73,7 +73,20 @@ func (s Server) validate() error {
 	if s.RateLimitPerMinute == 0 || s.SignInRateLimitPerHour == 0 {
 		errs = append(errs, errors.New("RATE_LIMIT_PER_MINUTE and SIGN_IN_RATE_LIMIT_PER_HOUR must be at least 1"))
 	}
-	for index, provider := range s.OIDCProviders {
+	return errors.Join(append(errs, validateProviders(s.OIDCProviders))...)
+}
+
+func validateProviders(providers []OIDCProvider) error {
+	var errs []error
+	usedIDs := map[string]bool{}
+	for index, provider := range providers {
+		if usedIDs[provider.ID] {
+			errs = append(errs, fmt.Errorf("invalid OIDC_%d_ID %q: another provider has this id", index, provider.ID))
+		}
+		usedIDs[provider.ID] = true
+		if provider.ResponseMode != "" && provider.ResponseMode != "form_post" {
+			errs = append(errs, fmt.Errorf("invalid OIDC_%d_RESPONSE_MODE %q: expected form_post or no value", index, provider.ResponseMode))
+		}
 		if !providerIDPattern.MatchString(provider.ID) {
 			errs = append(errs, fmt.Errorf("invalid OIDC_%d_ID %q: expected 1 to 32 lower-case letters, digits or -", index, provider.ID))
 		}

@@ -73,7 +73,7 @@ func parseURL(databaseURL string) (*mysql.Config, error) {
 	}
 	name := strings.TrimPrefix(parsed.Path, "/")
 	if !databaseNamePattern.MatchString(name) {
-		return nil, fmt.Errorf("invalid database name %q in DATABASE_URL: expected 1 to 64 letters, digits, _ or -", name)
+		return nil, errors.New("invalid database name in DATABASE_URL: expected 1 to 64 letters, digits, _ or -")
 	}
 	address := net.JoinHostPort(parsed.Hostname(), cmp.Or(parsed.Port(), "3306"))
 	driverConfig, err := mysql.ParseDSN(fmt.Sprintf("tcp(%s)/%s?%s", address, name, parsed.Query().Encode()))

@@ -36,8 +36,9 @@ func indexChanges(changes []Change) (followIDs []string, changesByID map[string]
 
 // applyChange returns the follow that change makes of stored, which is the zero Follow when there is no row.
 // isLater is false when change loses the conflict with stored.
-func applyChange(stored model.Follow, change Change, now time.Time) (changed model.Follow, isLater bool) {
+func (tx userTransaction) applyChange(stored model.Follow, change Change) (changed model.Follow, isLater bool) {
 	changed = model.Follow{
+		UserID:     tx.user.ID,
 		ID:         change.Target.BuildFollowID(),
 		TargetKind: change.Target.Kind,
 		TargetID:   change.Target.ID,
@@ -45,12 +46,13 @@ func applyChange(stored model.Follow, change Change, now time.Time) (changed mod
 		State:      change.State,
 		Origin:     model.OriginManual,
 		Notify:     change.Notify,
-		CreatedAt:  model.ClampTimestamp(change.getCreatedAt(), now),
+		Revision:   tx.revision,
+		CreatedAt:  model.ClampTimestamp(change.getCreatedAt(), tx.now),
 	}
 	if continuesFollow(stored, change) {
 		changed.CreatedAt, changed.Origin = stored.CreatedAt, stored.Origin
 	}
-	changed.UpdatedAt, isLater = model.ResolveUpdatedAt(change.UpdatedAt, stored.UpdatedAt, now)
+	changed.UpdatedAt, isLater = model.ResolveUpdatedAt(change.UpdatedAt, stored.UpdatedAt, tx.now)
 	return changed, isLater
 }
 

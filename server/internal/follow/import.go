@@ -27,13 +27,13 @@ func (s *Service) AddImportedFollows(
 			return err
 		}
 
-		var addedFollows []*model.Follow
+		var addedFollows []model.Follow
 		for _, followID := range followIDs {
 			if stored := followsByID[followID]; !stored.IsLive() {
 				// An import happens now, so it never loses a conflict.
-				added, _ := applyChange(stored, changesByID[followID], tx.now)
+				added, _ := tx.applyChange(stored, changesByID[followID])
 				added.Origin = origin
-				addedFollows = append(addedFollows, &added)
+				addedFollows = append(addedFollows, added)
 			}
 		}
 		if err := tx.storeFollows(addedFollows...); err != nil {

@@ -18,7 +18,7 @@ type MergeResult struct {
 // MergeFollows adds a guest's follows to the account, oldest first, and leaves its live follows unchanged.
 // It skips a change with an unknown target or an invalid category, which no retry could apply.
 func (s *Service) MergeFollows(ctx context.Context, userID string, changes []Change) (MergeResult, error) {
-	categories, err := s.loadCategoryIndex(ctx, changes...)
+	categories, err := loadCategoryIndex(s.db.WithContext(ctx), changes...)
 	if err != nil {
 		return MergeResult{}, err
 	}
@@ -49,10 +49,10 @@ func (tx userTransaction) mergeChanges(changes []Change) (MergeResult, error) {
 	}
 
 	var result MergeResult
-	var addedFollows []*model.Follow
+	var addedFollows []model.Follow
 	for _, followID := range followIDs {
 		stored, change := followsByID[followID], changesByID[followID]
-		added, isLater := applyChange(stored, change, tx.now)
+		added, isLater := tx.applyChange(stored, change)
 		if stored.IsLive() || !isLater {
 			result.Follows = append(result.Follows, stored)
 			continue
@@ -65,7 +65,7 @@ func (tx userTransaction) mergeChanges(changes []Change) (MergeResult, error) {
 			added.State, added.Notify = model.FollowStateActive, true
 		}
 		followCounts[added.Category]++
-		addedFollows = append(addedFollows, &added)
+		addedFollows = append(addedFollows, added)
 		result.Follows = append(result.Follows, added)
 	}
 	return result, tx.storeFollows(addedFollows...)

@@ -9,23 +9,18 @@ import (
 
 // SaveFollow applies change unless the stored follow is at least as recent, and returns the stored follow.
 func (s *Service) SaveFollow(ctx context.Context, userID string, change Change) (model.Follow, error) {
-	categories, err := s.loadCategoryIndex(ctx, change)
-	if err != nil {
-		return model.Follow{}, err
-	}
-	if err := categories.validateTarget(change.Target); err != nil {
-		return model.Follow{}, err
-	}
-
 	var stored model.Follow
 	followID := change.Target.BuildFollowID()
-	err = s.runUserTransaction(ctx, userID, func(tx userTransaction) error {
+	err := s.runUserTransaction(ctx, userID, func(tx userTransaction) error {
 		followsByID, err := tx.loadFollows(followID)
 		if err != nil {
 			return err
 		}
 		stored = followsByID[followID]
-		changed, isLater := applyChange(stored, change, tx.now)
+		if err := tx.checkTarget(stored, change); err != nil {
+			return err
+		}
+		changed, isLater := tx.applyChange(stored, change)
 		if !isLater {
 			return nil
 		}
@@ -33,9 +28,21 @@ func (s *Service) SaveFollow(ctx context.Context, userID string, change Change) 
 			return err
 		}
 		stored = changed
-		return tx.storeFollows(&stored)
+		return tx.storeFollows(stored)
 	})
 	return stored, err
+}
+
+func (tx userTransaction) checkTarget(stored model.Follow, change Change) error {
+	// A catalog import can change a person's role. Their existing follows must stay editable.
+	if continuesFollow(stored, change) && stored.Category == change.Target.Category {
+		return nil
+	}
+	categories, err := loadCategoryIndex(tx.db, change)
+	if err != nil {
+		return err
+	}
+	return categories.validateTarget(change.Target)
 }
 
 func (tx userTransaction) checkTier(stored model.Follow, change Change) error {
@@ -74,8 +81,8 @@ func (s *Service) DeleteFollow(ctx context.Context, userID, followID string, upd
 		if !isLater {
 			return nil
 		}
-		stored.UpdatedAt, stored.DeletedAt = deletedAt, &deletedAt
-		return tx.storeFollows(&stored)
+		stored.UpdatedAt, stored.DeletedAt, stored.Revision = deletedAt, &deletedAt, tx.revision
+		return tx.storeFollows(stored)
 	})
 	return stored, err
 }

@@ -1,11 +1,11 @@
 package follow
 
 import (
-	"context"
 	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/model"
@@ -44,7 +44,7 @@ type entryKey struct {
 // categoryIndex holds the categories that fit each catalog entry.
 type categoryIndex map[entryKey][]model.Category
 
-func (s *Service) loadCategoryIndex(ctx context.Context, changes ...Change) (categoryIndex, error) {
+func loadCategoryIndex(db *gorm.DB, changes ...Change) (categoryIndex, error) {
 	targetIDs := make([]string, len(changes))
 	for index, change := range changes {
 		targetIDs[index] = change.Target.ID
@@ -54,7 +54,7 @@ func (s *Service) loadCategoryIndex(ctx context.Context, changes ...Change) (cat
 		ID         string
 		TypeOrRole string
 	}
-	err := s.db.WithContext(ctx).Raw(`
+	err := db.Raw(`
 		SELECT 'item' AS kind, id, type AS type_or_role FROM media_items WHERE id IN ?
 		UNION ALL
 		SELECT 'person', id, role FROM people WHERE id IN ?`, targetIDs, targetIDs).Scan(&entries).Error

@@ -21,6 +21,8 @@ type userTransaction struct {
 	db   *gorm.DB
 	user model.User
 	now  time.Time
+	// revision goes on every follow that this transaction changes.
+	revision int64
 }
 
 func (s *Service) runUserTransaction(ctx context.Context, userID string, operation func(userTransaction) error) error {
@@ -29,7 +31,7 @@ func (s *Service) runUserTransaction(ctx context.Context, userID string, operati
 		if err != nil {
 			return err
 		}
-		return operation(userTransaction{db: tx, user: user, now: s.now()})
+		return operation(userTransaction{db: tx, user: user, now: s.now(), revision: user.FollowRevision + 1})
 	})
 }
 
@@ -63,19 +65,15 @@ func (tx userTransaction) countLiveFollows() (map[model.Category]int, error) {
 	return followCounts, nil
 }
 
-// storeFollows sets the UserID and Revision of follows, and inserts or replaces their rows.
-func (tx userTransaction) storeFollows(follows ...*model.Follow) error {
+// storeFollows inserts or replaces follows and advances the user's revision.
+func (tx userTransaction) storeFollows(follows ...model.Follow) error {
 	if len(follows) == 0 {
 		return nil
-	}
-	revision := tx.user.FollowRevision + 1
-	for _, follow := range follows {
-		follow.UserID, follow.Revision = tx.user.ID, revision
 	}
 	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(follows, insertBatchSize).Error; err != nil {
 		return fmt.Errorf("store follows: %w", err)
 	}
-	if err := tx.db.Model(&model.User{ID: tx.user.ID}).Update("follow_revision", revision).Error; err != nil {
+	if err := tx.db.Model(&model.User{ID: tx.user.ID}).Update("follow_revision", tx.revision).Error; err != nil {
 		return fmt.Errorf("store follow revision: %w", err)
 	}
 	return nil

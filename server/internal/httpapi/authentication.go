@@ -31,6 +31,8 @@ func newAuthenticator(operations operationIndex, sessions *auth.Service) gin.Han
 			return
 		}
 		c.Set(sessionContextKey, session)
+		// A phone's HTTP cache would keep a member's data on disk after sign-out.
+		c.Header("Cache-Control", "no-store")
 	}
 }
 
