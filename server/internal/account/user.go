@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/apperror"
+	"dueout.app/server/internal/auth"
 	"dueout.app/server/internal/model"
 )
 
@@ -29,6 +30,20 @@ func (s *Service) LoadProfile(ctx context.Context, session model.Session) (Profi
 		LEFT JOIN device_tokens ON device_tokens.session_id = ?
 		WHERE users.id = ?`, session.ID, session.UserID).Take(&profile).Error
 	return profile, convertLoadError(err)
+}
+
+// FindUserIDByEmail returns the id of the account that signs in with email.
+func (s *Service) FindUserIDByEmail(ctx context.Context, email string) (string, error) {
+	email, err := auth.NormalizeEmail(email)
+	if err != nil {
+		return "", err
+	}
+	var user model.User
+	err = s.db.WithContext(ctx).Take(&user, "email = ?", email).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return "", apperror.New(apperror.NotFound, "no account has the email %q: the user must sign in with it first", email)
+	}
+	return user.ID, convertLoadError(err)
 }
 
 // LockUser reads the user's row and locks it until tx ends.

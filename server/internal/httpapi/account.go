@@ -9,6 +9,10 @@ import (
 	"dueout.app/server/internal/openapi"
 )
 
+func (h *handler) DeleteAccount(c *gin.Context) {
+	writeNoContent(c, h.Accounts.DeleteAccount(c.Request.Context(), getSession(c).UserID))
+}
+
 func (h *handler) ExportAccount(c *gin.Context) {
 	profile, err := h.Accounts.LoadProfile(c.Request.Context(), getSession(c))
 	if err != nil {
