@@ -9,6 +9,7 @@ import (
 	"math/big"
 	"time"
 
+	"github.com/go-sql-driver/mysql"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -28,6 +29,8 @@ const (
 	// codeDeliveryTimeout also covers the statements before and after the mail.
 	codeDeliveryTimeout = mailTimeout + 2*time.Second
 )
+
+var errDeadlock = &mysql.MySQLError{Number: 1213}
 
 // EmailSignIn is a request to exchange an emailed code for a session.
 type EmailSignIn struct {
@@ -90,13 +93,17 @@ func (s *Service) SignInWithEmailCode(ctx context.Context, request EmailSignIn) 
 
 // insertInactiveCode stores code under the first unused quota index of email and returns that index.
 func (s *Service) insertInactiveCode(ctx context.Context, email, code string) (int, error) {
-	now := s.now()
+	db, now := s.db.WithContext(ctx), s.now()
 	if err := s.deleteRows(ctx, &model.EmailCode{}, "email = ? AND created_at <= ?", email, now.Add(-codeQuotaPeriod)); err != nil {
 		return 0, err
 	}
 	for quotaIndex := range maxCodesPerPeriod {
 		row := model.EmailCode{Email: email, QuotaIndex: quotaIndex, CodeHash: hashEmailCode(email, code), CreatedAt: now}
-		isInserted, err := insertIfAbsent(s.db.WithContext(ctx), &row)
+		isInserted, err := insertIfAbsent(db, &row)
+		// InnoDB can deadlock concurrent inserts of a key that was just deleted. One of them always succeeds.
+		for errors.Is(err, errDeadlock) {
+			isInserted, err = insertIfAbsent(db, &row)
+		}
 		if err != nil {
 			return 0, fmt.Errorf("insert email code: %w", err)
 		}
