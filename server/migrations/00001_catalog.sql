@@ -16,6 +16,7 @@ CREATE TABLE media_items (
   popularity FLOAT NOT NULL,
   external_ids VARCHAR(1000) NOT NULL,
   steam_app_id VARBINARY(20) NULL,
+  content_hash BINARY(16) NULL,
   revision BIGINT NOT NULL,
   updated_at DATETIME(3) NOT NULL,
   KEY media_items_steam_app_id (steam_app_id)
@@ -28,6 +29,7 @@ CREATE TABLE people (
   normalized_name VARBINARY(255) NOT NULL,
   image_url VARCHAR(1000) NOT NULL,
   popularity FLOAT NOT NULL,
+  content_hash BINARY(16) NULL,
   revision BIGINT NOT NULL,
   KEY people_normalized_name (normalized_name)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
@@ -55,6 +57,7 @@ CREATE TABLE releases (
   date_precision ENUM('day', 'month', 'year', 'unknown') NOT NULL,
   previous_date DATE NULL,
   date_changed_on DATE NULL,
+  latest_episode_date DATE NULL,
   PRIMARY KEY (media_item_id, position),
   KEY releases_date (date)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
@@ -69,5 +72,16 @@ CREATE TABLE providers (
   PRIMARY KEY (media_item_id, region, position)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
 
+-- The primary key orders the releases as the list of upcoming titles prefers them.
+CREATE TABLE upcoming_releases (
+  type ENUM('movie', 'tv', 'album', 'game', 'book') NOT NULL,
+  is_exact BOOLEAN NOT NULL,
+  popularity FLOAT NOT NULL,
+  period_end DATE NOT NULL,
+  media_item_id VARBINARY(128) NOT NULL,
+  PRIMARY KEY (type, is_exact, popularity DESC, period_end, media_item_id),
+  KEY upcoming_releases_media_item_id (media_item_id)
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
+
 -- +goose Down
-DROP TABLE providers, releases, credits, people, media_items, catalog_revisions;
+DROP TABLE upcoming_releases, providers, releases, credits, people, media_items, catalog_revisions;

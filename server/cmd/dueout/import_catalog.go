@@ -1,7 +1,47 @@
 package main
 
-import "github.com/spf13/cobra"
+import (
+	"errors"
+	"fmt"
+
+	"github.com/spf13/cobra"
+
+	"dueout.app/server/internal/catalog"
+	"dueout.app/server/internal/catalogfile"
+	"dueout.app/server/internal/database"
+	"dueout.app/server/internal/model"
+)
 
 func newImportCatalogCommand() *cobra.Command {
-	return &cobra.Command{Use: "import-catalog"}
+	return &cobra.Command{
+		Use:   "import-catalog FILE",
+		Short: "Add or update titles and people from a JSON Lines file",
+		Long: `Add or update titles and people from a JSON Lines file, plain or gzip. FILE "-" is standard input.
+The import is safe to repeat and to run while serving. It reports each invalid line,
+imports the others, and then exits with status 1.`,
+		Args: cobra.ExactArgs(1),
+		RunE: importCatalog,
+	}
+}
+
+func importCatalog(command *cobra.Command, arguments []string) error {
+	input, _, err := openInput(command, arguments[0])
+	if err != nil {
+		return err
+	}
+	defer input.Close()
+	db, err := openDatabase(command.Context())
+	if err != nil {
+		return err
+	}
+	defer database.Close(db)
+
+	summary, err := catalog.NewService(db, model.ReadSystemClock).Import(command.Context(), input, catalog.ImportOptions{
+		ReportInvalidLine: func(lineError catalogfile.LineError) { command.PrintErrln(lineError) },
+	})
+	if err == nil || errors.Is(err, catalog.ErrInvalidLines) {
+		fmt.Fprintf(command.OutOrStdout(), "Added: %d. Updated: %d. Unchanged: %d. Duplicate ids: %d. Invalid lines: %d.\n",
+			summary.AddedCount, summary.UpdatedCount, summary.UnchangedCount, summary.DuplicateCount, summary.InvalidCount)
+	}
+	return err
 }

@@ -3,11 +3,11 @@ package catalogfile
 import (
 	"bufio"
 	"bytes"
-	"compress/gzip"
 	"errors"
 	"fmt"
 	"io"
 
+	"github.com/klauspost/compress/gzip"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 )
@@ -36,7 +36,7 @@ func (e LineError) Error() string {
 // ReadLines reads a plain or gzip catalog file. It passes each valid line to handleLine and each
 // invalid one to handleInvalidLine, and skips blank lines. It stops at a read or handleLine error.
 func ReadLines(input io.Reader, handleLine func(Line) error, handleInvalidLine func(LineError)) error {
-	decompressed, err := decompressInput(input)
+	decompressed, err := DecompressInput(input)
 	if err != nil {
 		return fmt.Errorf("read the catalog file: %w", err)
 	}
@@ -61,7 +61,9 @@ func ReadLines(input io.Reader, handleLine func(Line) error, handleInvalidLine f
 	}
 }
 
-func decompressInput(input io.Reader) (io.Reader, error) {
+// DecompressInput returns the content of input, which is plain or gzip with any number of members.
+// Reading a truncated gzip stream fails with io.ErrUnexpectedEOF.
+func DecompressInput(input io.Reader) (io.Reader, error) {
 	reader := bufio.NewReader(input)
 	header, err := reader.Peek(len(gzipMagicNumber))
 	if err != nil && !errors.Is(err, io.EOF) {

@@ -82,8 +82,10 @@ type MediaItem struct {
 	ExternalIDs          ExternalIDs `gorm:"column:external_ids;serializer:json"`
 	// SteamAppID repeats ExternalIDs.Steam in an indexed column.
 	SteamAppID *string
-	Revision   int64
-	UpdatedAt  time.Time
+	// ContentHash identifies the imported record, so that an import can skip an unchanged one.
+	ContentHash []byte
+	Revision    int64
+	UpdatedAt   time.Time
 }
 
 // Person is a person or a group credited on titles.
@@ -95,6 +97,7 @@ type Person struct {
 	NormalizedName string
 	ImageURL       string
 	Popularity     float32
+	ContentHash    []byte
 	Revision       int64
 }
 
@@ -123,6 +126,23 @@ type Release struct {
 	DatePrecision Precision
 	PreviousDate  Date
 	DateChangedOn Date
+	// LatestEpisodeDate is the last day of an episode's latest period in any region, and empty
+	// for other kinds. It lets a query skip old episodes before their region is resolved.
+	LatestEpisodeDate Date
+}
+
+// GetPeriodEnd returns the last day on which the release can happen, or MaxDate when it is undated.
+func (r Release) GetPeriodEnd() Date {
+	switch r.DatePrecision {
+	case PrecisionDay:
+		return r.Date
+	case PrecisionMonth:
+		return NewDate(r.Date.Time().AddDate(0, 1, -1))
+	case PrecisionYear:
+		return NewDate(r.Date.Time().AddDate(1, 0, -1))
+	default:
+		return MaxDate
+	}
 }
 
 // Provider is a streaming service that carries a title in a region.

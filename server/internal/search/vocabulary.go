@@ -1,0 +1,118 @@
+package search
+
+import (
+	"cmp"
+	"slices"
+	"unicode/utf8"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+const (
+	// A shorter prefix starts too many words to count, and is never the rarest in practice.
+	minCountedPrefixBytes = 3
+	maxCountedPrefixCount = 6
+
+	minCorrectedWordLength = 4
+	maxCorrectedWordLength = 24
+	maxCorrectedWordCount  = 2
+
+	latinAlphabet = "abcdefghijklmnopqrstuvwxyz"
+)
+
+// countPrefixEntries returns the number of entries that each prefix matches, rarest first.
+// It counts only the longest prefixes.
+func countPrefixEntries(db *gorm.DB, prefixes []string) ([]searchWord, error) {
+	prefixes = slices.Compact(slices.SortedFunc(slices.Values(prefixes), compareByDescendingLength))
+	var union clause.Expr
+	for index, prefix := range prefixes[:min(len(prefixes), maxCountedPrefixCount)] {
+		count := gorm.Expr("SELECT ? AS word, COALESCE(SUM(entry_count), 0) AS entry_count FROM search_words WHERE ?",
+			prefix, buildPrefixCondition("word", prefix))
+		if index == 0 {
+			union = count
+		} else {
+			union = gorm.Expr("? UNION ALL ?", union, count)
+		}
+	}
+	var counts []searchWord
+	err := db.Raw("? ORDER BY entry_count, word", union).Scan(&counts).Error
+	return counts, err
+}
+
+func compareByDescendingLength(a, b string) int {
+	return cmp.Or(cmp.Compare(len(b), len(a)), cmp.Compare(a, b))
+}
+
+// findRarestPrefix returns the element of prefixes that matches the fewest entries.
+func findRarestPrefix(db *gorm.DB, prefixes []string) (string, error) {
+	candidates := slices.DeleteFunc(slices.Clone(prefixes), func(prefix string) bool { return len(prefix) < minCountedPrefixBytes })
+	if len(candidates) < 2 {
+		return slices.MinFunc(prefixes, compareByDescendingLength), nil
+	}
+	counts, err := countPrefixEntries(db, candidates)
+	if err != nil {
+		return "", err
+	}
+	return counts[0].Word, nil
+}
+
+// correctSpelling replaces the words that match no entry, or else the rarest word, because a
+// misspelling can be a word of another title.
+func correctSpelling(db *gorm.DB, words []string) ([]string, error) {
+	candidates := slices.DeleteFunc(slices.Clone(words), func(word string) bool {
+		length := utf8.RuneCountInString(word)
+		return length < minCorrectedWordLength || length > maxCorrectedWordLength
+	})
+	if len(candidates) == 0 {
+		return words, nil
+	}
+	counts, err := countPrefixEntries(db, candidates)
+	if err != nil {
+		return nil, err
+	}
+	corrections := map[string]string{}
+	for index, count := range counts[:min(len(counts), maxCorrectedWordCount)] {
+		if index > 0 && count.EntryCount > 0 {
+			break
+		}
+		if corrections[count.Word], err = findCorrection(db, count.Word); err != nil {
+			return nil, err
+		}
+	}
+	correctedWords := make([]string, len(words))
+	for index, word := range words {
+		correctedWords[index] = cmp.Or(corrections[word], word)
+	}
+	return correctedWords, nil
+}
+
+// findCorrection returns the most frequent indexed word one edit away from word, or "".
+func findCorrection(db *gorm.DB, word string) (string, error) {
+	var correction string
+	err := db.Raw("SELECT word FROM search_words WHERE word IN ? AND entry_count > 0 ORDER BY entry_count DESC, word LIMIT 1",
+		listEditVariants(word)).Scan(&correction).Error
+	return correction, err
+}
+
+// listEditVariants returns the results of one insertion, deletion, substitution or transposition.
+func listEditVariants(word string) []string {
+	var variants []string
+	characters := []rune(word)
+	for index := range len(characters) + 1 {
+		head, tail := string(characters[:index]), characters[index:]
+		for _, letter := range latinAlphabet {
+			variants = append(variants, head+string(letter)+string(tail))
+			if len(tail) > 0 {
+				variants = append(variants, head+string(letter)+string(tail[1:]))
+			}
+		}
+		if len(tail) > 0 {
+			variants = append(variants, head+string(tail[1:]))
+		}
+		if len(tail) > 1 {
+			variants = append(variants, head+string(tail[1])+string(tail[0])+string(tail[2:]))
+		}
+	}
+	return slices.DeleteFunc(variants, func(variant string) bool { return variant == word })
+}
