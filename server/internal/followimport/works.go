@@ -1,6 +1,7 @@
 package followimport
 
 import (
+	"cmp"
 	"fmt"
 	"maps"
 	"slices"
@@ -46,13 +47,14 @@ func attachNextWorks(db *gorm.DB, userID string, today model.Date, matchesByPers
 		return err
 	}
 
+	nextPeriodEndByPersonID := map[string]model.Date{}
 	for _, work := range works {
-		match := matchesByPersonID[work.PersonID]
 		for _, release := range releasesByItemID[work.MediaItemID] {
-			// A month or year date is stored as its first day, but is upcoming until its last.
-			periodEnd := getPeriodEnd(release.Date, release.DatePrecision)
-			isUpcoming := release.Date != "" && periodEnd >= today
-			if isUpcoming && (match.ReleaseDate == "" || periodEnd < getPeriodEnd(match.ReleaseDate, match.ReleaseDatePrecision)) {
+			// An undated release ends on MaxDate, so it is never the next work.
+			periodEnd := release.GetPeriodEnd()
+			if today <= periodEnd && periodEnd < cmp.Or(nextPeriodEndByPersonID[work.PersonID], model.MaxDate) {
+				nextPeriodEndByPersonID[work.PersonID] = periodEnd
+				match := matchesByPersonID[work.PersonID]
 				match.WorkTitle, match.ReleaseDate, match.ReleaseDatePrecision = work.Title, release.Date, release.DatePrecision
 			}
 		}
@@ -90,15 +92,4 @@ func indexMatches(candidates []model.ImportCandidate) map[string]*model.ImportMa
 		}
 	}
 	return matchesByID
-}
-
-func getPeriodEnd(date model.Date, precision model.Precision) model.Date {
-	switch precision {
-	case model.PrecisionMonth:
-		return model.NewDate(date.Time().AddDate(0, 1, -1))
-	case model.PrecisionYear:
-		return model.NewDate(date.Time().AddDate(1, 0, -1))
-	default:
-		return date
-	}
 }
