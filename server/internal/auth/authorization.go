@@ -13,10 +13,8 @@ import (
 
 	"golang.org/x/oauth2"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/apperror"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -165,19 +163,6 @@ func (s *Service) findProvider(providerID string) (*Provider, error) {
 		}
 	}
 	return nil, apperror.New(apperror.NotFound, "sign-in provider %q is not configured", providerID)
-}
-
-// consumeRow deletes and returns the row that matches condition. Of concurrent callers, only one receives it.
-func consumeRow[Row any](ctx context.Context, db *gorm.DB, condition string, arguments ...any) (Row, error) {
-	var row Row
-	err := database.RunTransaction(ctx, db, func(tx *gorm.DB) error {
-		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Where(condition, arguments...).Take(&row).Error
-		if err != nil {
-			return err
-		}
-		return tx.Where(condition, arguments...).Delete(new(Row)).Error
-	})
-	return row, err
 }
 
 // reportFailure logs cause and returns the app's URL with oauthError.

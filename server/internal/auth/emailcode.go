@@ -9,7 +9,6 @@ import (
 	"math/big"
 	"time"
 
-	"github.com/go-sql-driver/mysql"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -29,8 +28,6 @@ const (
 	// codeDeliveryTimeout also covers the statements before and after the mail.
 	codeDeliveryTimeout = mailTimeout + 2*time.Second
 )
-
-var errDeadlock = &mysql.MySQLError{Number: 1213}
 
 // EmailSignIn is a request to exchange an emailed code for a session.
 type EmailSignIn struct {
@@ -99,11 +96,11 @@ func (s *Service) insertInactiveCode(ctx context.Context, email, code string) (i
 	}
 	for quotaIndex := range maxCodesPerPeriod {
 		row := model.EmailCode{Email: email, QuotaIndex: quotaIndex, CodeHash: hashEmailCode(email, code), CreatedAt: now}
-		isInserted, err := insertIfAbsent(db, &row)
-		// InnoDB can deadlock concurrent inserts of a key that was just deleted. One of them always succeeds.
-		for errors.Is(err, errDeadlock) {
+		var isInserted bool
+		err := retryOnDeadlock(func() (err error) {
 			isInserted, err = insertIfAbsent(db, &row)
-		}
+			return err
+		})
 		if err != nil {
 			return 0, fmt.Errorf("insert email code: %w", err)
 		}

@@ -5,12 +5,10 @@ import (
 	"context"
 	"crypto/sha256"
 	"errors"
-	"fmt"
 
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/config"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -56,17 +54,6 @@ func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 		s.deleteRows(ctx, &model.AuthorizationCode{}, "expires_at <= ?", now),
 		s.deleteRows(ctx, &model.LinkToken{}, "expires_at <= ?", now),
 	)
-}
-
-// deleteRows uses a transaction for its isolation level: the default one would lock gaps and block sign-ins.
-func (s *Service) deleteRows(ctx context.Context, rowModel any, condition string, arguments ...any) error {
-	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		return tx.Where(condition, arguments...).Delete(rowModel).Error
-	})
-	if err != nil {
-		return fmt.Errorf("delete %T rows: %w", rowModel, err)
-	}
-	return nil
 }
 
 func hashSecret(secret string) []byte {

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
@@ -19,11 +18,13 @@ func (s *Service) FindOrCreateUser(ctx context.Context, email string, preference
 		return model.User{}, err
 	}
 	var user model.User
-	err = database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		if err := s.insertUser(tx, model.User{ID: uuid.NewString(), Email: &email}, preferences); err != nil {
-			return err
-		}
-		return tx.Take(&user, "email = ?", email).Error
+	err = retryOnDeadlock(func() error {
+		return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+			if err := s.insertUser(tx, model.User{ID: uuid.NewString(), Email: &email}, preferences); err != nil {
+				return err
+			}
+			return tx.Take(&user, "email = ?", email).Error
+		})
 	})
 	if err != nil {
 		return model.User{}, fmt.Errorf("find or create user: %w", err)
@@ -47,10 +48,4 @@ func (s *Service) insertUser(tx *gorm.DB, user model.User, initialPreferences *m
 		preferences.UpdatedAt = user.CreatedAt
 	}
 	return tx.Create(&preferences).Error
-}
-
-// insertIfAbsent inserts row unless one of its unique keys exists. It waits for a concurrent insert of that key.
-func insertIfAbsent(db *gorm.DB, row any) (isInserted bool, err error) {
-	result := db.Clauses(clause.OnConflict{DoNothing: true}).Create(row)
-	return result.RowsAffected == 1, result.Error
 }
