@@ -20,15 +20,22 @@ func writeError(c *gin.Context, err error) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
-	publicError, ok := errors.AsType[*apperror.Error](err)
-	if !ok {
-		publicError = apperror.New(apperror.InternalError, "internal server error")
-	}
+	publicError := getPublicError(err)
 	status := statusByErrorCode[publicError.Code]
 	if status >= http.StatusInternalServerError {
 		_ = c.Error(err)
 	}
 	c.AbortWithStatusJSON(status, openapi.Error{Code: publicError.Code, Message: publicError.Message, Details: publicError.Details})
+}
+
+func getPublicError(err error) *apperror.Error {
+	if publicError, ok := errors.AsType[*apperror.Error](err); ok {
+		return publicError
+	}
+	if errors.Is(err, context.DeadlineExceeded) {
+		return apperror.New(apperror.ServiceUnavailable, "the request timed out")
+	}
+	return apperror.New(apperror.InternalError, "internal server error")
 }
 
 // writeNoContent ends the request with 204, or with err when it is not nil.
