@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
@@ -15,8 +14,10 @@ import (
 func (s *Service) SavePreferences(ctx context.Context, userID string, requested model.Preferences) (model.Preferences, error) {
 	var stored model.Preferences
 	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&stored, "user_id = ?", userID).Error
-		if err != nil {
+		if _, err := LockUser(tx, userID); err != nil {
+			return err
+		}
+		if err := tx.Take(&stored, "user_id = ?", userID).Error; err != nil {
 			return convertLoadError(err)
 		}
 		now := s.now()

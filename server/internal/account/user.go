@@ -47,6 +47,7 @@ func (s *Service) FindUserIDByEmail(ctx context.Context, email string) (string, 
 }
 
 // LockUser reads the user's row and locks it until tx ends.
+// Every transaction that changes a user's follows or preferences takes this lock first.
 func LockUser(tx *gorm.DB, userID string) (model.User, error) {
 	var user model.User
 	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&user, "id = ?", userID).Error
