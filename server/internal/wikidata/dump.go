@@ -34,7 +34,7 @@ func forEachEntityLine(ctx context.Context, input io.Reader, visit func(line str
 	workers, ctx := errgroup.WithContext(ctx)
 	batches := make(chan []string, maxWorkerCount)
 	var readErr error
-	// Outside the group: cancellation cannot interrupt a read of standard input, and must not wait for it.
+	// Outside the group: cancellation cannot interrupt a read of a pipe, and must not wait for it.
 	go func() {
 		defer close(batches)
 		readErr = readBatches(ctx, input, batches)
@@ -120,6 +120,7 @@ func (r *dumpReader) readBatch() ([]string, error) {
 				ErrInvalidLayout, r.lineNumber, line)
 		case !r.hasOpeningBracket:
 			r.hasOpeningBracket = true
+		// As the last line, "{" is a truncated entity instead.
 		case line == "{" && r.scanner.Scan():
 			return nil, fmt.Errorf("%w: the entity at line %d spans several lines: expected one entity per line", ErrInvalidLayout, r.lineNumber)
 		case line == "]":

@@ -34,16 +34,18 @@ func newRegionIndex() regionIndex {
 	}
 }
 
-// listRegions returns the regions of a public release at locations, and none for a premiere.
-func (index regionIndex) listRegions(locations []entityID) []string {
-	if len(locations) == 0 {
-		return []string{defaultRegion}
+// listRegionalDates applies statement to each region that it covers, and to none for a premiere.
+func (index regionIndex) listRegionalDates(statement dateStatement) []regionalDate {
+	if len(statement.Locations) == 0 {
+		return []regionalDate{{dateStatement: statement, Region: defaultRegion}}
 	}
-	var regions []string
-	for _, location := range locations {
-		regions = append(regions, index[location]...)
+	var dates []regionalDate
+	for _, location := range statement.Locations {
+		for _, region := range index[location] {
+			dates = append(dates, regionalDate{dateStatement: statement, Region: region, OtherRegionCount: len(index[location]) - 1})
+		}
 	}
-	return regions
+	return dates
 }
 
 // addCountry leaves a known location as it is: the European Union has a code too, but is no user's region.

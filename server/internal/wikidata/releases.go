@@ -11,6 +11,8 @@ import (
 type regionalDate struct {
 	dateStatement
 	Region string
+	// OtherRegionCount is the number of other regions in the location that covers Region: 0 for a country.
+	OtherRegionCount int
 }
 
 // selectReleaseDates returns at most one date per region, earliest first.
@@ -19,29 +21,26 @@ func selectReleaseDates(statements []dateStatement, regions regionIndex) []regio
 	if len(dates) == 0 {
 		return nil
 	}
-	slices.SortFunc(dates, func(a, b regionalDate) int {
-		return cmp.Or(comparePeriods(a.Period, b.Period), cmp.Compare(a.Region, b.Region))
-	})
-	return dropImpreciseDefault(keepFirstPerRegion(dropPorts(dates)))
+	dates = selectDatePerRegion(dropPorts(dates))
+	slices.SortFunc(dates, compareRegionalDates)
+	return dropImpreciseDefault(dates)
+}
+
+func compareRegionalDates(a, b regionalDate) int {
+	return cmp.Or(comparePeriods(a.Period, b.Period), cmp.Compare(a.Region, b.Region))
 }
 
 // listPublicDates falls back to the premieres, as default dates, when there is no public release.
 func listPublicDates(statements []dateStatement, regions regionIndex) []regionalDate {
-	var publicDates, premieres []regionalDate
+	var publicDates, fallbackDates []regionalDate
 	for _, statement := range statements {
-		if statement.Period.Precision == model.PrecisionUnknown {
-			continue
-		}
-		statementRegions := regions.listRegions(statement.Locations)
-		if len(statementRegions) == 0 {
-			premieres = append(premieres, regionalDate{statement, defaultRegion})
-		}
-		for _, region := range statementRegions {
-			publicDates = append(publicDates, regionalDate{statement, region})
+		if statement.Period.Precision != model.PrecisionUnknown {
+			publicDates = append(publicDates, regions.listRegionalDates(statement)...)
+			fallbackDates = append(fallbackDates, regionalDate{dateStatement: statement, Region: defaultRegion})
 		}
 	}
 	if len(publicDates) == 0 {
-		return premieres
+		return fallbackDates
 	}
 	return publicDates
 }
@@ -60,28 +59,25 @@ func applyPreferredRank(dates []regionalDate) []regionalDate {
 
 // dropPorts removes the dates that name only platforms absent from the first release.
 // A later date on an original platform is the release in another region.
-func dropPorts(sortedDates []regionalDate) []regionalDate {
+func dropPorts(dates []regionalDate) []regionalDate {
+	firstPeriod := slices.MinFunc(dates, compareRegionalDates).Period
 	var originalPlatforms []entityID
-	for _, date := range sortedDates {
-		if date.Period == sortedDates[0].Period {
+	for _, date := range dates {
+		if date.Period == firstPeriod {
 			originalPlatforms = append(originalPlatforms, date.Platforms...)
 		}
 	}
-	return slices.DeleteFunc(sortedDates, func(date regionalDate) bool {
+	return slices.DeleteFunc(dates, func(date regionalDate) bool {
 		return len(date.Platforms) > 0 && !hasCommonID(date.Platforms, originalPlatforms)
 	})
 }
 
-func keepFirstPerRegion(dates []regionalDate) []regionalDate {
-	var firstDates []regionalDate
-	hasDate := map[string]bool{}
-	for _, date := range dates {
-		if !hasDate[date.Region] {
-			hasDate[date.Region] = true
-			firstDates = append(firstDates, date)
-		}
-	}
-	return firstDates
+// selectDatePerRegion keeps the earliest date of the smallest location: that of France over that of Europe.
+func selectDatePerRegion(dates []regionalDate) []regionalDate {
+	slices.SortFunc(dates, func(a, b regionalDate) int {
+		return cmp.Or(cmp.Compare(a.Region, b.Region), cmp.Compare(a.OtherRegionCount, b.OtherRegionCount), comparePeriods(a.Period, b.Period))
+	})
+	return slices.CompactFunc(dates, func(a, b regionalDate) bool { return a.Region == b.Region })
 }
 
 // dropImpreciseDefault removes a default such as "2027" that only summarizes a regional

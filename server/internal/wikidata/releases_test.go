@@ -76,6 +76,10 @@ func TestConvertSelectsReleaseDates(t *testing.T) {
 			[]testStatement{buildDateClaim("2027-03-19").withLocations(locationNorthAmerica)},
 			[]string{"CA 2027-03-19 day", "MX 2027-03-19 day", "US 2027-03-19 day"},
 		},
+		"a country's own date overrides that of its continent": {
+			[]testStatement{buildDateClaim("2027-03-19").withLocations(locationNorthAmerica), buildDateClaim("2027-03-26").withLocations(locationUS)},
+			[]string{"CA 2027-03-19 day", "MX 2027-03-19 day", "US 2027-03-26 day"},
+		},
 		"a premiere is not a public release": {
 			[]testStatement{buildDateClaim("2027-03-08").withLocations(locationLondon), buildDateClaim("2027-03-19").withLocations(locationUS)},
 			[]string{"US 2027-03-19 day"},
