@@ -13,7 +13,7 @@ import (
 
 func TestNormalizeEmailAcceptsTypedAndPastedAddresses(t *testing.T) {
 	for input, expected := range map[string]string{
-		" Sam@Example.COM ":                "sam@example.com",
+		"\tSam@Example.COM\n":              "sam@example.com",
 		"\u202asam@example.com\u202c\r\n":  "sam@example.com",
 		"O'Neil+films@mail.example.co.uk":  "o'neil+films@mail.example.co.uk",
 		"Zoe\u0308@example.com":            "zoë@example.com",
