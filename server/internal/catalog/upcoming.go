@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/model"
 )
 
@@ -35,8 +36,13 @@ type UpcomingRequest struct {
 func (s *Service) ListUpcoming(ctx context.Context, request UpcomingRequest) ([]Summary, error) {
 	db := s.db.WithContext(ctx)
 	today := model.NewDate(s.now())
+	request.From = cmp.Or(request.From, today)
+	// The request validator checks only the digits of a date, so February 31 reaches this point.
+	if model.NewDate(request.From.Time()) != request.From {
+		return nil, apperror.New(apperror.InvalidRequest, "invalid from %q: expected an existing date as YYYY-MM-DD", request.From)
+	}
 	// The bounds keep the date arithmetic inside the range of a DATE column.
-	request.From = min(max(cmp.Or(request.From, today), today.AddDays(-historyDayCount)), model.MaxDate.AddDays(-nearReleaseDayCount))
+	request.From = min(max(request.From, today.AddDays(-historyDayCount)), model.MaxDate.AddDays(-nearReleaseDayCount))
 	releases, err := selectUpcomingReleases(db, request)
 	if err != nil {
 		return nil, fmt.Errorf("select upcoming releases: %w", err)

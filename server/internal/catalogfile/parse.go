@@ -71,7 +71,11 @@ func NormalizeRecord(record Record) (Record, error) {
 	return record, nil
 }
 
+// normalizePerson drops the fields of a title, which would otherwise pass unvalidated.
 func normalizePerson(record *Record) error {
+	*record = Record{
+		ID: record.ID, Type: record.Type, Popularity: record.Popularity, Name: record.Name, Role: record.Role, ImageURL: record.ImageURL,
+	}
 	return cmp.Or(
 		normalizeRequiredText("name", &record.Name, MaxTitleLength),
 		normalizeEnum("role", &record.Role, roles),

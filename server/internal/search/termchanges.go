@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"maps"
 	"slices"
-	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -77,12 +76,11 @@ func compareTermKeys(a, b searchTerm) int {
 
 // deleteTerms avoids a row constructor IN list, for which a DELETE does not always use the primary key.
 func deleteTerms(tx *gorm.DB, rows []searchTerm) error {
-	var keyValues []any
-	for _, row := range rows {
-		keyValues = append(keyValues, row.Bucket, row.Kind, row.Term, row.EntryID)
+	conditions := make([]clause.Expr, len(rows))
+	for index, row := range rows {
+		conditions[index] = gorm.Expr("bucket = ? AND kind = ? AND term = ? AND entry_id = ?", row.Bucket, row.Kind, row.Term, row.EntryID)
 	}
-	conditions := slices.Repeat([]string{"(bucket = ? AND kind = ? AND term = ? AND entry_id = ?)"}, len(rows))
-	return tx.Exec("DELETE FROM search_terms WHERE "+strings.Join(conditions, " OR "), keyValues...).Error
+	return tx.Exec("DELETE FROM search_terms WHERE ?", joinExpressions(conditions, " OR ")).Error
 }
 
 func addEntryCounts(tx *gorm.DB, deltas map[string]int) error {

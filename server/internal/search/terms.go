@@ -8,6 +8,7 @@ import (
 
 const (
 	maxWordBytes     = 64
+	maxTermBytes     = 256
 	maxWordListBytes = 2000
 	// titleTermMarker starts a term that holds a whole title. No word contains it.
 	titleTermMarker = "^"
@@ -15,18 +16,15 @@ const (
 
 var articles = []string{"the", "a", "an"}
 
-// listTitleTerms returns the term of the whole title, and of the title without its leading article.
+// listTitleTerms returns the term of the whole title, and then of the title without its leading
+// article. Only the space after that article is kept, so that "them" is no prefix of "The Matrix".
 func listTitleTerms(title string) []string {
-	terms := []string{buildTitleTerm(title)}
-	firstWord, remainder, hasRemainder := strings.Cut(title, " ")
-	if hasRemainder && slices.Contains(articles, strings.ToLower(firstWord)) {
-		terms = append(terms, buildTitleTerm(remainder))
+	fields := strings.Fields(strings.ToLower(title))
+	if len(fields) < 2 || !slices.Contains(articles, fields[0]) {
+		return []string{titleTermMarker + NormalizeName(title)}
 	}
-	return slices.Compact(terms)
-}
-
-func buildTitleTerm(title string) string {
-	return titleTermMarker + NormalizeName(title)
+	key := NormalizeName(strings.Join(fields[1:], " "))
+	return []string{truncateText(titleTermMarker+fields[0]+" "+key, maxTermBytes), titleTermMarker + key}
 }
 
 // listQueryWords returns the distinct words of query, sorted.

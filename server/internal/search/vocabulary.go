@@ -25,18 +25,13 @@ const (
 // It counts only the longest prefixes.
 func countPrefixEntries(db *gorm.DB, prefixes []string) ([]searchWord, error) {
 	prefixes = slices.Compact(slices.SortedFunc(slices.Values(prefixes), compareByDescendingLength))
-	var union clause.Expr
-	for index, prefix := range prefixes[:min(len(prefixes), maxCountedPrefixCount)] {
-		count := gorm.Expr("SELECT ? AS word, COALESCE(SUM(entry_count), 0) AS entry_count FROM search_words WHERE ?",
-			prefix, buildPrefixCondition("word", prefix))
-		if index == 0 {
-			union = count
-		} else {
-			union = gorm.Expr("? UNION ALL ?", union, count)
-		}
+	var selects []clause.Expr
+	for _, prefix := range prefixes[:min(len(prefixes), maxCountedPrefixCount)] {
+		selects = append(selects, gorm.Expr("SELECT ? AS word, COALESCE(SUM(entry_count), 0) AS entry_count FROM search_words WHERE ?",
+			prefix, buildPrefixCondition("word", prefix)))
 	}
 	var counts []searchWord
-	err := db.Raw("? ORDER BY entry_count, word", union).Scan(&counts).Error
+	err := db.Raw("? ORDER BY entry_count, word", joinExpressions(selects, " UNION ALL ")).Scan(&counts).Error
 	return counts, err
 }
 

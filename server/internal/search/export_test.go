@@ -1,0 +1,10 @@
+package search
+
+import "testing"
+
+// UseSmallBuckets lets a catalog of a few dozen entries fill every bucket.
+func UseSmallBuckets(t *testing.T) {
+	original := bucketStartRanks
+	bucketStartRanks = []int{0, 5, 30}
+	t.Cleanup(func() { bucketStartRanks = original })
+}
