@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"dueout.app/server/internal/account"
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
@@ -32,7 +33,7 @@ func (s *Service) SaveDeviceToken(ctx context.Context, session model.Session, re
 	}
 	now := s.now()
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		user, err := lockUser(tx, session.UserID)
+		user, err := lockPreferences(tx, session.UserID)
 		if err != nil {
 			return err
 		}
@@ -59,14 +60,14 @@ func validateTimeZone(timeZone string) error {
 	return apperror.New(apperror.InvalidTimeZone, "invalid timeZone %q: expected an IANA name such as Europe/London", timeZone)
 }
 
-// lockUser locks the users row of userID and returns the user's preferences.
-func lockUser(tx *gorm.DB, userID string) (model.Preferences, error) {
+// lockPreferences locks the same two rows as claimUsersQuery.
+func lockPreferences(tx *gorm.DB, userID string) (model.Preferences, error) {
 	var user model.Preferences
-	if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&model.User{}, "id = ?", userID).Error; err != nil {
-		return user, fmt.Errorf("lock user: %w", err)
+	if _, err := account.LockUser(tx, userID); err != nil {
+		return user, err
 	}
-	if err := tx.Take(&user, "user_id = ?", userID).Error; err != nil {
-		return user, fmt.Errorf("load preferences: %w", err)
+	if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&user, "user_id = ?", userID).Error; err != nil {
+		return user, fmt.Errorf("lock preferences: %w", err)
 	}
 	return user, nil
 }

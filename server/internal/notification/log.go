@@ -14,7 +14,7 @@ import (
 
 const (
 	// logRetention must exceed 50 hours, the time for which one date is current in some zone.
-	logRetention    = 30 * 24 * time.Hour
+	logRetention    = 7 * 24 * time.Hour
 	pruneBatchSize  = 5000
 	insertBatchSize = 1000
 )
