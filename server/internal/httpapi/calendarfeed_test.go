@@ -99,7 +99,7 @@ func TestCalendarFeedManagementRequiresSession(t *testing.T) {
 func TestDownloadCalendarFeedRejectsUnknownSecret(t *testing.T) {
 	server, _, feedURL := newServerWithCalendarFeed(t)
 
-	for _, target := range []string{strings.ToLower(feedURL), "/calendar-feeds/%FF%27/dueout.ics"} {
+	for _, target := range []string{strings.ToLower(feedURL), "/calendar-feeds/%C3%A9%27/dueout.ics"} {
 		requireErrorResponse(t, server.downloadCalendarFeed(target, ""), http.StatusNotFound, apperror.NotFound)
 	}
 }

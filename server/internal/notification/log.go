@@ -1,6 +1,7 @@
 package notification
 
 import (
+	"context"
 	"fmt"
 	"slices"
 	"time"
@@ -8,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/release"
 )
@@ -18,6 +20,10 @@ const (
 	pruneBatchSize  = 5000
 	insertBatchSize = 1000
 )
+
+// loggedReleasesQuery forces its index, because the log grows faster during a pass than its statistics are updated.
+const loggedReleasesQuery = `
+	SELECT user_id, release_id FROM notification_logs FORCE INDEX (notification_logs_user_release) WHERE user_id IN ?`
 
 // dueRelease is a release of which user is to be notified now.
 type dueRelease struct {
@@ -99,7 +105,7 @@ func excludeLoggedReleases(tx *gorm.DB, dueReleases []dueRelease) ([]dueRelease,
 	}
 	type logKey struct{ UserID, ReleaseID string }
 	var loggedKeys []logKey
-	if err := tx.Model(&model.NotificationLog{}).Find(&loggedKeys, "user_id IN ?", slices.Compact(userIDs)).Error; err != nil {
+	if err := tx.Raw(loggedReleasesQuery, slices.Compact(userIDs)).Scan(&loggedKeys).Error; err != nil {
 		return nil, fmt.Errorf("load notification log rows: %w", err)
 	}
 	isLogged := make(map[logKey]bool, len(loggedKeys))
@@ -111,19 +117,16 @@ func excludeLoggedReleases(tx *gorm.DB, dueReleases []dueRelease) ([]dueRelease,
 	}), nil
 }
 
-// pruneLog selects ids first, because a range DELETE would take gap locks that block other instances' inserts.
-func pruneLog(db *gorm.DB, now time.Time) error {
-	for {
-		var ids []string
-		err := db.Model(&model.NotificationLog{}).Where("sent_at < ?", now.Add(-logRetention)).Limit(pruneBatchSize).Pluck("id", &ids).Error
+func (s *Service) pruneLog(ctx context.Context, passTime time.Time) error {
+	for deletedCount := int64(pruneBatchSize); deletedCount == pruneBatchSize; {
+		err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+			result := tx.Exec("DELETE FROM notification_logs WHERE sent_at < ? ORDER BY sent_at LIMIT ?", passTime.Add(-logRetention), pruneBatchSize)
+			deletedCount = result.RowsAffected
+			return result.Error
+		})
 		if err != nil {
-			return fmt.Errorf("list old notification log rows: %w", err)
-		}
-		if len(ids) == 0 {
-			return nil
-		}
-		if err := db.Delete(&model.NotificationLog{}, "id IN ?", ids).Error; err != nil {
-			return fmt.Errorf("delete old notification log rows: %w", err)
+			return fmt.Errorf("prune the notification log: %w", err)
 		}
 	}
+	return nil
 }

@@ -13,16 +13,20 @@ import (
 
 const messageBatchSize = 100
 
-// Both statements force an index, because a table scan would lock or wait for other instances' rows.
-const (
-	// First attempts come first, so that failing recipients never delay them.
-	claimMessagesQuery = `
-		SELECT * FROM pending_messages FORCE INDEX (pending_messages_attempt_count)
-		WHERE id <= ?
-		ORDER BY attempt_count, id
-		LIMIT ? FOR UPDATE SKIP LOCKED`
-	deleteMessagesStatement = "DELETE pending_messages FROM pending_messages FORCE INDEX (PRIMARY) WHERE id IN ?"
-)
+// claimMessagesQuery takes first attempts first, so that failing recipients never delay them.
+// It accepts every first attempt, because a scanned row stays locked and other instances skip it.
+const claimMessagesQuery = `
+	SELECT * FROM pending_messages FORCE INDEX (pending_messages_attempt_count)
+	WHERE attempt_count = 0 OR id <= ?
+	ORDER BY attempt_count, id
+	LIMIT ? FOR UPDATE SKIP LOCKED`
+
+// deleteMessagesStatement looks up each id. For `WHERE id IN (…)` on a short queue, MySQL scans
+// the table despite FORCE INDEX, and deadlocks on the rows that other instances have claimed.
+const deleteMessagesStatement = `
+	DELETE pending_messages
+	FROM JSON_TABLE(JSON_ARRAY(?), '$[*]' COLUMNS (id BIGINT PATH '$')) AS claimed
+	STRAIGHT_JOIN pending_messages FORCE INDEX (PRIMARY) ON pending_messages.id = claimed.id`
 
 // delivery is a dequeued row with its message for the session's current device token.
 type delivery struct {
@@ -39,8 +43,8 @@ func getLastMessageID(db *gorm.DB) (int64, error) {
 	return lastID, nil
 }
 
-// dequeueBatch removes a batch of rows with ids up to lastID. It returns the deliverable ones,
-// and the number of the others.
+// dequeueBatch removes a batch of first attempts and of retries with ids up to lastID.
+// It returns the deliverable rows, and the number of the others.
 func dequeueBatch(tx *gorm.DB, lastID int64, now time.Time) (deliveries []delivery, expiredCount int, err error) {
 	var rows []model.PendingMessage
 	if err := tx.Raw(claimMessagesQuery, lastID, messageBatchSize).Scan(&rows).Error; err != nil || len(rows) == 0 {

@@ -59,6 +59,6 @@ func (s *Service) RunPass(ctx context.Context) (Summary, error) {
 	passTime := s.now()
 	enqueueErr := s.enqueueDueMessages(ctx, passTime)
 	summary, dispatchErr := s.dispatchMessages(ctx)
-	pruneErr := pruneLog(s.db.WithContext(ctx), passTime)
+	pruneErr := s.pruneLog(ctx, passTime)
 	return summary, errors.Join(enqueueErr, dispatchErr, pruneErr)
 }
