@@ -1,11 +1,11 @@
 package followimport
 
 import (
-	"sync"
+	"slices"
 	"testing"
 
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/model"
@@ -72,16 +72,17 @@ func TestFollowSelectionReturnsSameCountsToConcurrentReplays(t *testing.T) {
 	f := newSelectionFixture(t)
 	job := f.importArtists("Ada", "Bea")
 
-	var requests sync.WaitGroup
-	for range 10 {
-		requests.Go(func() {
-			summary, err := f.service.FollowSelection(t.Context(), f.userID, job.ID, []string{"person:a", "person:b"})
-
-			assert.NoError(t, err)
-			assert.Equal(t, Summary{Added: 2}, summary)
+	summaries := make([]Summary, 10)
+	var requests errgroup.Group
+	for index := range summaries {
+		requests.Go(func() (err error) {
+			summaries[index], err = f.service.FollowSelection(t.Context(), f.userID, job.ID, []string{"person:a", "person:b"})
+			return err
 		})
 	}
-	requests.Wait()
+
+	require.NoError(t, requests.Wait())
+	require.Equal(t, slices.Repeat([]Summary{{Added: 2}}, len(summaries)), summaries)
 }
 
 func TestFollowSelectionAccumulatesCountsOverSelections(t *testing.T) {
