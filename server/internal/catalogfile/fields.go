@@ -29,8 +29,13 @@ func newFieldError(field, value, expectation string) error {
 	return fmt.Errorf("invalid %s %.80q: expected %s", field, value, expectation)
 }
 
+// trimText also removes the NUL padding of fixed-width exports.
+func trimText(text string) string {
+	return strings.TrimFunc(text, func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) })
+}
+
 func normalizeText(field string, text *string, maxLength int) error {
-	*text = strings.TrimSpace(*text)
+	*text = trimText(*text)
 	if utf8.RuneCountInString(*text) > maxLength {
 		return newFieldError(field, *text, fmt.Sprintf("at most %d characters", maxLength))
 	}
@@ -38,7 +43,7 @@ func normalizeText(field string, text *string, maxLength int) error {
 }
 
 func normalizeRequiredText(field string, text *string, maxLength int) error {
-	if strings.TrimSpace(*text) == "" {
+	if trimText(*text) == "" {
 		return fmt.Errorf("missing %s", field)
 	}
 	return normalizeText(field, text, maxLength)

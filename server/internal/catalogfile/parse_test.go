@@ -67,7 +67,7 @@ func TestParseLineNamesCauseOfRejection(t *testing.T) {
 
 func TestParseLineGivesEquivalentFieldsOneForm(t *testing.T) {
 	for _, testCase := range []struct{ fields, canonicalFields string }{
-		{`"title":" Dune ","type":"Movie"`, `"title":"Dune"`},
+		{`"title":" Dune \u0000","type":"Movie"`, `"title":"Dune"`},
 		{`"runtimeMinutes":155,"releaseDate":null,"credits":[]`, `"releaseDatePrecision":"unknown"`},
 		{`"releaseDate":"2027-06-15"`, `"releaseDate":"2027-06-15","releaseDatePrecision":"day"`},
 		{`"releaseDate":"2027-06-15","releaseDatePrecision":"month"`, `"releaseDate":"2027-06-01","releaseDatePrecision":"month"`},

@@ -42,7 +42,7 @@ func TestSearchReturnsExpectedEntryFirst(t *testing.T) {
 		"1917":              "1917",
 		"cartographer's":    "The Cartographer’s Widow",
 		"cartographer’s":    "The Cartographer’s Widow",
-		"intersteller":      "Interstellar",
+		"intersteller":      "Interstellar", //nolint:misspell // The misspelling is the input.
 	} {
 		t.Run(query, func(t *testing.T) {
 			response := server.sendJSON(http.MethodGet, "/search?q="+url.QueryEscape(query), guestToken, nil)
