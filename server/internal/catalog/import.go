@@ -51,8 +51,8 @@ type ImportSummary struct {
 // until it has read all of input, and each record is saved atomically. When the file has invalid
 // lines, it imports the others and returns ErrInvalidLines.
 func (s *Service) Import(ctx context.Context, input io.Reader, options ImportOptions) (ImportSummary, error) {
-	run := importRun{service: s, options: options, sorter: lineSorter{maxRunBytes: defaultMaxRunBytes}}
-	defer run.sorter.removeRuns()
+	run := importRun{service: s, options: options}
+	defer run.sorter.Close()
 	err := run.importFile(ctx, input)
 	return run.summary, err
 }
@@ -69,12 +69,12 @@ type importRun struct {
 }
 
 func (r *importRun) importFile(ctx context.Context, input io.Reader) error {
-	addLine := func(line catalogfile.Line) error { return errors.Join(ctx.Err(), r.sorter.addLine(line)) }
+	addLine := func(line catalogfile.Line) error { return errors.Join(ctx.Err(), r.sorter.addCatalogLine(line)) }
 	if err := catalogfile.ReadLines(input, addLine, r.rejectLine); err != nil {
 		return err
 	}
 
-	if err := r.sorter.mergeRuns(func(line encodedLine) error { return r.addToBatch(ctx, line) }); err != nil {
+	if err := r.sorter.forEachLastLine(func(line encodedLine) error { return r.addToBatch(ctx, line) }); err != nil {
 		return err
 	}
 	if err := r.saveBatch(ctx); err != nil {
