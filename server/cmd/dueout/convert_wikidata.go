@@ -42,12 +42,12 @@ func convertWikidata(command *cobra.Command, path string, options wikidata.Optio
 	// A closed output pipe would otherwise end the process before it removes its temporary files.
 	signal.Ignore(syscall.SIGPIPE)
 
-	input, _, err := openInput(command, path)
+	input, err := openInputWithProgress(command, path, "Converting")
 	if err != nil {
 		return err
 	}
-	defer input.Close()
 	summary, err := wikidata.Convert(command.Context(), input, command.OutOrStdout(), options)
+	input.Close()
 	if err != nil {
 		return err
 	}

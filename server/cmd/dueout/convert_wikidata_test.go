@@ -38,6 +38,13 @@ func TestConvertWikidataWritesSummaryToStandardError(t *testing.T) {
 	require.Contains(t, result.stderr, " 1  malformed: invalid JSON\n")
 }
 
+func TestConvertWikidataShowsProgressOnStandardError(t *testing.T) {
+	result := runCommand(t, strings.NewReader(wikidataDump), "convert-wikidata", "-")
+
+	require.NoError(t, result.err)
+	require.Contains(t, result.stderr, "Converting")
+}
+
 func TestConvertWikidataOmitsTitleBeforeReleasedAfter(t *testing.T) {
 	result := runCommand(t, strings.NewReader(wikidataDump), "convert-wikidata", "--released-after", "2027-06-01", "-")
 
