@@ -4,9 +4,7 @@ import (
 	"fmt"
 	"io"
 	"maps"
-	"os/signal"
 	"slices"
-	"syscall"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -39,9 +37,6 @@ func newConvertWikidataCommand() *cobra.Command {
 }
 
 func convertWikidata(command *cobra.Command, path string, options wikidata.Options) error {
-	// A closed output pipe would otherwise end the process before it removes its temporary files.
-	signal.Ignore(syscall.SIGPIPE)
-
 	input, err := openInputWithProgress(command, path, "Converting")
 	if err != nil {
 		return err

@@ -46,6 +46,12 @@ func TestConvertMapsEachClassToItsTypeAndReleaseKind(t *testing.T) {
 	}
 }
 
+func TestConvertOrdersTitlesByNumericID(t *testing.T) {
+	result := convertEntities(t, buildEntity(256, classFilm), buildEntity(9, classBook), buildEntity(31, classGame))
+
+	require.Equal(t, []string{"wikidata:Q9", "wikidata:Q31", "wikidata:Q256"}, listRecordIDs(result.records))
+}
+
 func TestConvertRecognizesClassAfterUnknownOne(t *testing.T) {
 	actual := convertTitle(t, buildEntity(1, classArticle, buildItemClaim("P31", classBook)))
 
