@@ -1,10 +1,12 @@
 -- +goose Up
+-- Clustered by user, which is the order in which the notification job reads tokens.
 CREATE TABLE device_tokens (
-  session_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL PRIMARY KEY,
   user_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+  session_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   token VARCHAR(512) NOT NULL,
   platform VARCHAR(16) NOT NULL,
   updated_at DATETIME(3) NOT NULL,
+  PRIMARY KEY (user_id, session_id),
   UNIQUE KEY device_tokens_token (token),
   FOREIGN KEY (session_id) REFERENCES sessions (id) ON DELETE CASCADE,
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE

@@ -4,8 +4,8 @@ import "time"
 
 // DeviceToken is the push address of a session, and is deleted with it.
 type DeviceToken struct {
+	UserID    string `gorm:"primaryKey"`
 	SessionID string `gorm:"primaryKey"`
-	UserID    string
 	Token     string
 	Platform  string
 	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
@@ -28,6 +28,6 @@ type PendingMessage struct {
 	MediaItemID  string
 	Title        string
 	AttemptCount int
-	// ExpiresAt is the end of the release date in the user's time zone.
+	// ExpiresAt is the end of the release date in the user's time zone, or the session's expiry if that is earlier.
 	ExpiresAt time.Time
 }

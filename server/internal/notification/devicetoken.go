@@ -2,10 +2,12 @@ package notification
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"regexp"
 	"time"
 
+	"github.com/go-sql-driver/mysql"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -14,6 +16,12 @@ import (
 	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
+
+// The uniqueness check on tokens takes gap locks even at READ COMMITTED,
+// so concurrent registrations of adjacent tokens can deadlock.
+const maxRegistrationAttemptCount = 5
+
+var errDeadlock = &mysql.MySQLError{Number: 1213}
 
 // timeZonePattern excludes the host-specific file paths that time.LoadLocation also accepts.
 var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
@@ -31,24 +39,32 @@ func (s *Service) SaveDeviceToken(ctx context.Context, session model.Session, re
 	if err := validateTimeZone(registration.TimeZone); err != nil {
 		return err
 	}
-	now := s.now()
-	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		user, err := lockPreferences(tx, session.UserID)
-		if err != nil {
+	for attemptCount := 1; ; attemptCount++ {
+		err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+			return storeRegistration(tx, session, registration, s.now())
+		})
+		if !errors.Is(err, errDeadlock) || attemptCount == maxRegistrationAttemptCount {
 			return err
 		}
-		if err := updateSchedule(tx, user, registration.TimeZone, now); err != nil {
-			return err
-		}
-		// REPLACE deletes both the row of this session and the row of this token.
-		return tx.Exec("REPLACE INTO device_tokens (session_id, user_id, token, platform, updated_at) VALUES (?, ?, ?, ?, ?)",
-			session.ID, session.UserID, registration.Token, registration.Platform, now).Error
-	})
+	}
 }
 
 // DeleteDeviceToken removes the token of sessionID, if it has one.
 func (s *Service) DeleteDeviceToken(ctx context.Context, sessionID string) error {
 	return s.db.WithContext(ctx).Delete(&model.DeviceToken{}, "session_id = ?", sessionID).Error
+}
+
+func storeRegistration(tx *gorm.DB, session model.Session, registration Registration, now time.Time) error {
+	user, err := lockPreferences(tx, session.UserID)
+	if err != nil {
+		return err
+	}
+	if err := updateSchedule(tx, user, registration.TimeZone, now); err != nil {
+		return err
+	}
+	// REPLACE deletes both the row of this session and the row of this token.
+	return tx.Exec("REPLACE INTO device_tokens (user_id, session_id, token, platform, updated_at) VALUES (?, ?, ?, ?, ?)",
+		session.UserID, session.ID, registration.Token, registration.Platform, now).Error
 }
 
 func validateTimeZone(timeZone string) error {
@@ -74,15 +90,15 @@ func lockPreferences(tx *gorm.DB, userID string) (model.Preferences, error) {
 
 // updateSchedule must run before the new token is stored.
 func updateSchedule(tx *gorm.DB, user model.Preferences, timeZone string, now time.Time) error {
-	var tokenCount int64
-	if err := queryLiveTokens(tx, now).Where("device_tokens.user_id = ?", user.UserID).Count(&tokenCount).Error; err != nil {
-		return fmt.Errorf("count device tokens: %w", err)
+	sessionsByUserID, err := loadDeviceSessions(tx, []model.Preferences{user}, now)
+	if err != nil {
+		return err
 	}
 	hasZoneChanged := user.TimeZone != timeZone
 	user.TimeZone = timeZone
 
 	switch {
-	case tokenCount == 0 || user.NextNotifyAt == nil:
+	case len(sessionsByUserID[user.UserID]) == 0 || user.NextNotifyAt == nil:
 		// The device's local schedule may have shown today's releases. Logging them keeps
 		// a change of hour or zone later today from sending them again.
 		if _, err := newDueReleaseLogger(now).logDueReleases(tx, []model.Preferences{user}); err != nil {
@@ -94,10 +110,4 @@ func updateSchedule(tx *gorm.DB, user model.Preferences, timeZone string, now ti
 		user.NextNotifyAt = &now
 	}
 	return tx.Select("time_zone", "next_notify_at").Updates(&user).Error
-}
-
-// queryLiveTokens selects the device tokens whose sessions are unexpired at now.
-func queryLiveTokens(db *gorm.DB, now time.Time) *gorm.DB {
-	return db.Model(&model.DeviceToken{}).
-		Joins("JOIN sessions ON sessions.id = device_tokens.session_id AND sessions.expires_at > ?", now)
 }

@@ -1,8 +1,11 @@
 package notification
 
 import (
+	"fmt"
+	"sync"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"dueout.app/server/internal/apperror"
@@ -110,4 +113,23 @@ func TestPassUnschedulesUserWithoutSession(t *testing.T) {
 	f.runPass(releaseHour)
 
 	require.Equal(t, 1, f.countRows("preferences", "next_notify_at IS NULL"))
+}
+
+func TestConcurrentRegistrationsOfDifferentUsersSucceed(t *testing.T) {
+	const userCount = 16
+	f := newFixture(t)
+
+	var devices sync.WaitGroup
+	for index := range userCount {
+		session := f.createSession(testdb.CreateFreeUser(t, f.db))
+		devices.Go(func() {
+			for _, tokenVersion := range []int{1, 1, 2, 2, 1, 1} {
+				registration := Registration{Token: fmt.Sprint(index, tokenVersion), Platform: "ios", TimeZone: "UTC"}
+				assert.NoError(t, f.service.SaveDeviceToken(t.Context(), session, registration))
+			}
+		})
+	}
+	devices.Wait()
+
+	require.Equal(t, userCount, f.countRows("device_tokens", "TRUE"))
 }

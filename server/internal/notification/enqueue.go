@@ -4,6 +4,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -23,6 +24,11 @@ const claimUsersQuery = `
 	WHERE next_notify_at <= ?
 	ORDER BY next_notify_at
 	LIMIT ? FOR UPDATE SKIP LOCKED`
+
+const deviceSessionsQuery = `
+	SELECT sessions.id, sessions.user_id, sessions.expires_at
+	FROM device_tokens JOIN sessions ON sessions.id = device_tokens.session_id
+	WHERE device_tokens.user_id IN ? AND sessions.expires_at > ?`
 
 // enqueueDueMessages evaluates each user who is due at passTime, with one transaction for each page.
 func (s *Service) enqueueDueMessages(ctx context.Context, passTime time.Time) error {
@@ -45,7 +51,7 @@ func (s *Service) enqueueDueMessages(ctx context.Context, passTime time.Time) er
 }
 
 func enqueuePage(tx *gorm.DB, logger *dueReleaseLogger, users []model.Preferences, passTime time.Time) error {
-	sessionIDsByUserID, err := loadDeviceSessionIDs(tx, users, passTime)
+	sessionsByUserID, err := loadDeviceSessions(tx, users, passTime)
 	if err != nil {
 		return err
 	}
@@ -54,7 +60,7 @@ func enqueuePage(tx *gorm.DB, logger *dueReleaseLogger, users []model.Preference
 	for _, user := range users {
 		// A user without a device token is unscheduled until the next registration.
 		var nextTime sql.NullTime
-		if len(sessionIDsByUserID[user.UserID]) > 0 {
+		if len(sessionsByUserID[user.UserID]) > 0 {
 			reachableUsers = append(reachableUsers, user)
 			nextTime = sql.NullTime{Time: getNextNotifyTime(user, passTime), Valid: true}
 		}
@@ -70,37 +76,37 @@ func enqueuePage(tx *gorm.DB, logger *dueReleaseLogger, users []model.Preference
 	if err != nil {
 		return err
 	}
-	return tx.CreateInBatches(buildPendingMessages(dueReleases, sessionIDsByUserID), insertBatchSize).Error
+	return tx.CreateInBatches(buildPendingMessages(dueReleases, sessionsByUserID), insertBatchSize).Error
 }
 
-// loadDeviceSessionIDs returns the ids of the sessions that have a live device token, by user id.
-func loadDeviceSessionIDs(tx *gorm.DB, users []model.Preferences, now time.Time) (map[string][]string, error) {
+// loadDeviceSessions returns the unexpired sessions that have a device token, by user id.
+func loadDeviceSessions(tx *gorm.DB, users []model.Preferences, now time.Time) (map[string][]model.Session, error) {
 	userIDs := make([]string, len(users))
 	for index, user := range users {
 		userIDs[index] = user.UserID
 	}
-	var tokens []model.DeviceToken
-	err := queryLiveTokens(tx, now).Select("device_tokens.user_id", "session_id").Find(&tokens, "device_tokens.user_id IN ?", userIDs).Error
-	if err != nil {
+	var sessions []model.Session
+	if err := tx.Raw(deviceSessionsQuery, userIDs, now).Scan(&sessions).Error; err != nil {
 		return nil, fmt.Errorf("load device sessions: %w", err)
 	}
-	sessionIDsByUserID := make(map[string][]string, len(users))
-	for _, token := range tokens {
-		sessionIDsByUserID[token.UserID] = append(sessionIDsByUserID[token.UserID], token.SessionID)
+	sessionsByUserID := make(map[string][]model.Session, len(users))
+	for _, session := range sessions {
+		sessionsByUserID[session.UserID] = append(sessionsByUserID[session.UserID], session)
 	}
-	return sessionIDsByUserID, nil
+	return sessionsByUserID, nil
 }
 
-func buildPendingMessages(dueReleases []dueRelease, sessionIDsByUserID map[string][]string) []model.PendingMessage {
+func buildPendingMessages(dueReleases []dueRelease, sessionsByUserID map[string][]model.Session) []model.PendingMessage {
 	var messages []model.PendingMessage
 	for _, due := range dueReleases {
-		for _, sessionID := range sessionIDsByUserID[due.user.UserID] {
+		dayEnd := getDayEnd(due.user, due.group.Date)
+		for _, session := range sessionsByUserID[due.user.UserID] {
 			messages = append(messages, model.PendingMessage{
 				UserID:      due.user.UserID,
-				SessionID:   sessionID,
+				SessionID:   session.ID,
 				MediaItemID: due.group.Item.ID,
 				Title:       due.group.Item.Title,
-				ExpiresAt:   getDayEnd(due.user, due.group.Date),
+				ExpiresAt:   slices.MinFunc([]time.Time{dayEnd, session.ExpiresAt}, time.Time.Compare),
 			})
 		}
 	}

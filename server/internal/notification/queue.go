@@ -50,12 +50,12 @@ func dequeueBatch(tx *gorm.DB, lastID int64, now time.Time) (deliveries []delive
 	if err := tx.Raw(claimMessagesQuery, lastID, messageBatchSize).Scan(&rows).Error; err != nil || len(rows) == 0 {
 		return nil, 0, err
 	}
-	ids, sessionIDs := make([]int64, len(rows)), make([]string, len(rows))
+	ids, userIDs := make([]int64, len(rows)), make([]string, len(rows))
 	for index, row := range rows {
-		ids[index], sessionIDs[index] = row.ID, row.SessionID
+		ids[index], userIDs[index] = row.ID, row.UserID
 	}
 	var tokens []model.DeviceToken
-	if err := queryLiveTokens(tx, now).Find(&tokens, "session_id IN ?", sessionIDs).Error; err != nil {
+	if err := tx.Find(&tokens, "user_id IN ?", userIDs).Error; err != nil {
 		return nil, 0, err
 	}
 	deliveries = buildDeliveries(rows, tokens, now)
