@@ -25,20 +25,23 @@ imports the others, and then exits with status 1.`,
 }
 
 func importCatalog(command *cobra.Command, arguments []string) error {
-	input, _, err := openInput(command, arguments[0])
-	if err != nil {
-		return err
-	}
-	defer input.Close()
 	db, err := openDatabase(command.Context())
 	if err != nil {
 		return err
 	}
 	defer database.Close(db)
+	input, err := openInputWithProgress(command, arguments[0], "Reading")
+	if err != nil {
+		return err
+	}
 
 	summary, err := catalog.NewService(db, model.ReadSystemClock).Import(command.Context(), input, catalog.ImportOptions{
-		ReportInvalidLine: func(lineError catalogfile.LineError) { command.PrintErrln(lineError) },
+		ReportInvalidLine: func(lineError catalogfile.LineError) { input.printMessage(lineError.Error()) },
+		ReportProgress: func(phase catalog.ImportPhase, completedCount, totalCount int) {
+			input.showProgress(string(phase), completedCount, totalCount)
+		},
 	})
+	err = errors.Join(err, input.Close())
 	if err == nil || errors.Is(err, catalog.ErrInvalidLines) {
 		fmt.Fprintf(command.OutOrStdout(), "Added: %d. Updated: %d. Unchanged: %d. Duplicate ids: %d. Invalid lines: %d.\n",
 			summary.AddedCount, summary.UpdatedCount, summary.UnchangedCount, summary.DuplicateCount, summary.InvalidCount)

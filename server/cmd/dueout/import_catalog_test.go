@@ -21,9 +21,18 @@ func TestImportCatalogReadsFile(t *testing.T) {
 	path := filepath.Join(t.TempDir(), "catalog.jsonl")
 	require.NoError(t, os.WriteFile(path, []byte(validCatalogLine), 0o600))
 
-	actual := runCommand(t, nil, "import-catalog", path)
+	result := runCommand(t, nil, "import-catalog", path)
 
-	require.Equal(t, commandResult{stdout: "Added: 1. Updated: 0. Unchanged: 0. Duplicate ids: 0. Invalid lines: 0.\n"}, actual)
+	require.NoError(t, result.err)
+	require.Equal(t, "Added: 1. Updated: 0. Unchanged: 0. Duplicate ids: 0. Invalid lines: 0.\n", result.stdout)
+}
+
+func TestImportCatalogShowsProgressOfEachPhase(t *testing.T) {
+	testdb.Open(t)
+
+	result := runCommand(t, strings.NewReader(validCatalogLine), "import-catalog", "-")
+
+	require.Regexp(t, "(?s)Reading.*Saving.*Indexing", result.stderr)
 }
 
 func TestImportCatalogImportsValidLinesOfStandardInputAndThenFails(t *testing.T) {
