@@ -1,0 +1,68 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+
+import type { AppServices } from '@/services/appServices';
+
+import { connectivityChanged } from '../slices/deviceSlice';
+import { sessionExpired } from '../slices/sessionSlice';
+import { type ApiError, isApiError } from './apiError';
+
+type RequestResult = { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
+
+const OFFLINE_ERROR_CODES: readonly ApiError['code'][] = [
+  'unreachable',
+  'internal_error',
+  'service_unavailable',
+];
+
+const queryServer: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (
+  request,
+  { dispatch, extra },
+) => {
+  const { server } = (extra as { services: AppServices }).services;
+  const { sessionToken } = server;
+
+  const result = await sendRequest(server.http, request);
+
+  // One account's response must never reach the state of the next.
+  if (sessionToken && sessionToken !== server.sessionToken)
+    return { error: { code: 'session_changed' } };
+
+  const errorCode = result.error?.code;
+  dispatch(
+    connectivityChanged({
+      isOffline: errorCode !== undefined && OFFLINE_ERROR_CODES.includes(errorCode),
+    }),
+  );
+  if (errorCode === 'unauthorized') {
+    server.sessionToken = null;
+    dispatch(sessionExpired());
+  }
+  return result;
+};
+
+async function sendRequest(
+  http: AxiosInstance,
+  request: AxiosRequestConfig,
+): Promise<RequestResult> {
+  try {
+    const { status, data } = await http.request<unknown>(request);
+    if (status === 204) return { data: null };
+    // A captive portal answers 200 with HTML, which axios leaves as a string.
+    return typeof data === 'object' ? { data } : { error: { code: 'unreachable' } };
+  } catch (error) {
+    if (!isAxiosError<unknown>(error)) throw error;
+    const body = error.response?.data;
+    return { error: isApiError(body) ? body : { code: 'unreachable' } };
+  }
+}
+
+/** Options for a mutation whose result only its caller needs, so that the store does not keep it. */
+export const UNTRACKED = { track: false };
+
+export const serverApi = createApi({
+  reducerPath: 'serverApi',
+  baseQuery: queryServer,
+  tagTypes: ['CalendarFeed', 'Wishlist'],
+  endpoints: () => ({}),
+});

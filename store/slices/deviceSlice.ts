@@ -1,0 +1,88 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { CalendarDate } from '@/lib/api.gen';
+import { getLocalDate } from '@/lib/dates';
+import { getDeviceTimeZone } from '@/services/deviceLocale';
+import type { NotificationPermission } from '@/services/pushGateway';
+
+import { followChangeRejected, type RejectionCause } from './queueSlice';
+
+/** What holds only until the app closes. */
+interface DeviceState {
+  launchStatus: 'loading' | 'ready' | 'failed';
+  today: CalendarDate;
+  timeZone: string;
+  /** The device has no network, or the last request did not reach a working server. */
+  isOffline: boolean;
+  hasStorageError: boolean;
+  /** Null until it is read. */
+  notificationPermission: NotificationPermission | null;
+  /** A new object for each queued change that the server refuses. */
+  lastRejection: { cause: RejectionCause } | null;
+}
+
+function readClock() {
+  return { today: getLocalDate(Date.now()), timeZone: getDeviceTimeZone() };
+}
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: (): DeviceState => ({
+    ...readClock(),
+    launchStatus: 'loading',
+    isOffline: false,
+    hasStorageError: false,
+    notificationPermission: null,
+    lastRejection: null,
+  }),
+  reducers: {
+    launchStatusChanged(state, { payload }: PayloadAction<DeviceState['launchStatus']>) {
+      state.launchStatus = payload;
+    },
+    clockRead: {
+      prepare: () => ({ payload: readClock() }),
+      reducer(state, { payload }: PayloadAction<ReturnType<typeof readClock>>) {
+        Object.assign(state, payload);
+      },
+    },
+    connectivityChanged(state, { payload }: PayloadAction<{ isOffline: boolean }>) {
+      state.isOffline = payload.isOffline;
+    },
+    storageWriteFinished(state, { payload }: PayloadAction<{ hasError: boolean }>) {
+      state.hasStorageError = payload.hasError;
+    },
+    notificationPermissionRead(state, { payload }: PayloadAction<NotificationPermission>) {
+      state.notificationPermission = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(followChangeRejected, (state, { payload }) => {
+      state.lastRejection = { cause: payload.cause };
+    }),
+  selectors: {
+    selectLastRejection: (state) => state.lastRejection,
+    selectLaunchStatus: (state) => state.launchStatus,
+    selectToday: (state) => state.today,
+    selectTimeZone: (state) => state.timeZone,
+    selectIsOffline: (state) => state.isOffline,
+    selectHasStorageError: (state) => state.hasStorageError,
+    selectNotificationPermission: (state) => state.notificationPermission,
+  },
+});
+
+export const {
+  launchStatusChanged,
+  clockRead,
+  connectivityChanged,
+  storageWriteFinished,
+  notificationPermissionRead,
+} = deviceSlice.actions;
+export const {
+  selectLastRejection,
+  selectLaunchStatus,
+  selectToday,
+  selectTimeZone,
+  selectIsOffline,
+  selectHasStorageError,
+  selectNotificationPermission,
+} = deviceSlice.selectors;
