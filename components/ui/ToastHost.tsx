@@ -1,0 +1,88 @@
+import { useSegments } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { darkPalette, shadows } from '@/constants/colors';
+import { metrics } from '@/constants/metrics';
+import { PaletteContext } from '@/hooks/usePalette';
+
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { ToastActions } from './toasts';
+
+const TAB_BAR_CLEARANCE = 92;
+
+const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  const hasTabBar = useSegments()[0] === '(tabs)';
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottom + (hasTabBar ? TAB_BAR_CLEARANCE : metrics.screenMargin)}
+    />
+  );
+}
+
+function renderToast(params: ToastConfigParams<ToastActions>) {
+  return <ToastContent {...params} />;
+}
+
+/** Dark in both color schemes. */
+function ToastContent({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { onUndo },
+}: ToastConfigParams<ToastActions>) {
+  const { t } = useTranslation();
+
+  function undoAction() {
+    hide();
+    onUndo?.();
+  }
+
+  return (
+    <PaletteContext value={darkPalette}>
+      <View role="status" aria-hidden={!isVisible} style={styles.toast}>
+        {type === 'success' ? (
+          <Icon name="checkmark-circle" color="success" />
+        ) : (
+          <Icon name="alert-circle" color="warning" />
+        )}
+        <AppText weight="semiBold" numberOfLines={3} style={styles.message}>
+          {text1}
+        </AppText>
+        {onUndo && (
+          <ActionButton variant="text" isCompact label={t('common.undo')} onPress={undoAction} />
+        )}
+      </View>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    width: '92%',
+    maxWidth: metrics.maxFormWidth,
+    minHeight: 50,
+    paddingLeft: 16,
+    paddingRight: 6,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: 14,
+    borderColor: darkPalette.border,
+    backgroundColor: darkPalette.surface,
+    boxShadow: shadows.artwork,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { getErrorText } from './errorText';
+
+const TOAST_DURATION_MS = 5_000;
+
+export interface ToastActions {
+  onUndo?: () => void;
+}
+
+export function showSuccessToast(message: string, actions: ToastActions = {}): void {
+  showToast('success', message, actions);
+}
+
+export function showWarningToast(message: string): void {
+  showToast('error', message, {});
+}
+
+export function showErrorToast(error: unknown): void {
+  showWarningToast(getErrorText(error));
+}
+
+function showToast(type: 'success' | 'error', message: string, actions: ToastActions) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({ type, text1: message, props: actions, visibilityTime: TOAST_DURATION_MS });
+}
