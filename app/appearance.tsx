@@ -1,0 +1,1 @@
+export { ColorSchemeScreen as default } from '@/components/settings/ColorSchemeScreen';

@@ -1,0 +1,1 @@
+export { ImportSelectionScreen as default } from '@/components/imports/ImportSelectionScreen';

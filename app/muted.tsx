@@ -1,0 +1,1 @@
+export { MuteListScreen as default } from '@/components/notifications/MuteListScreen';

@@ -1,0 +1,1 @@
+export { RejectedFollowsScreen as default } from '@/components/follow/RejectedFollowsScreen';
