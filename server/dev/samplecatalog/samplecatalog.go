@@ -13,11 +13,10 @@ import (
 	"dueout.app/server/internal/model"
 )
 
-const (
-	// referenceDate is the day that the dates of the fictional records are relative to.
-	referenceDate     model.Date = "2027-01-08"
-	fictionalIDPrefix            = "sample:"
-)
+const fictionalIDPrefix = "sample:"
+
+// referenceDate is the day that the dates of the fictional records are relative to.
+const referenceDate model.Date = "2027-01-08"
 
 //go:embed catalog.jsonl
 var catalogLines []byte
