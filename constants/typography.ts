@@ -16,6 +16,8 @@ export const typeScale = {
     lineHeight: 36,
     letterSpacing: -0.4,
   },
+  // A fixed line height would not shrink with the font.
+  fittedTitle: { fontFamily: fontFamilies.extraBold, fontSize: 28, letterSpacing: -0.2 },
   headline: { fontFamily: fontFamilies.extraBold, fontSize: 22, lineHeight: 29 },
   section: { fontFamily: fontFamilies.extraBold, fontSize: 18, lineHeight: 24 },
   rowTitle: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },

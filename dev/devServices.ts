@@ -1,11 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { nanoid } from '@reduxjs/toolkit';
-
 import type { EmailCodeRequest } from '@/lib/api.gen';
 import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { PushMessage } from '@/services/pushGateway';
 import type { ServerConnection } from '@/services/serverConnection';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nanoid } from '@reduxjs/toolkit';
 
 import { createFakeBilling } from './fakes/billing';
 import { createFakeMusicLibrary } from './fakes/musicLibrary';

@@ -1,7 +1,6 @@
+import { createApp } from '@/createApp';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
-
-import { createApp } from '@/createApp';
 
 import { createBrowserServices } from './browser/browserServices';
 import { setUpBrowserPreview } from './browser/previewSupport';

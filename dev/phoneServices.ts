@@ -1,7 +1,6 @@
+import type { AppServices } from '@/services/appServices';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
-
-import type { AppServices } from '@/services/appServices';
 
 import { createDevServices, loadPushToken, relayPushMessages } from './devServices';
 

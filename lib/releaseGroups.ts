@@ -1,5 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { MEDIA_TYPES } from '@/constants/media';
+
 import type { CalendarDate, MediaItem, Release } from './api.gen';
 import { getPeriodEnd } from './dates';
 
@@ -36,9 +38,13 @@ function getGroupId(item: MediaItem, { kind, date = '', precision }: Release): s
   return precision === 'day' ? id : `${id}/${precision}`;
 }
 
-/** Orders by date, then by title. Undated releases come last. */
+/** Orders by date, media type and title. Undated releases come last. */
 export function compareReleaseGroups(a: ReleaseGroup, b: ReleaseGroup): number {
-  return compareStrings(a.periodEnd, b.periodEnd) || compareStrings(a.item.title, b.item.title);
+  return (
+    compareStrings(a.periodEnd, b.periodEnd) ||
+    MEDIA_TYPES.indexOf(a.item.type) - MEDIA_TYPES.indexOf(b.item.type) ||
+    compareStrings(a.item.title, b.item.title)
+  );
 }
 
 /** Compares code units. On Hermes, localeCompare is too slow for thousands of rows. */

@@ -22,7 +22,8 @@ linters:
     depguard:
       rules:
         gin-only-in-httpapi:
-          files: ['$all', '!**/internal/httpapi/**', '!**/internal/openapi/**', '!${base-path}/dev/**']
+          files:
+            ['$all', '!**/internal/httpapi/**', '!**/internal/openapi/**', '!${base-path}/dev/**']
           deny: [{ pkg: github.com/gin-gonic/gin, desc: only httpapi handles HTTP requests }]
         no-gorm-in-httpapi:
           files: ['**/internal/httpapi/**', '!$test']

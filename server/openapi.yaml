@@ -477,7 +477,8 @@ components:
   parameters:
     OidcProviderId:
       { name: provider, in: path, required: true, schema: { type: string, maxLength: 32 } }
-    ResourceId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+    ResourceId:
+      { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
 
   responses:
     Failure:

@@ -3,12 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppServices } from './appServices';
 import { deviceBackgroundRefresh } from './backgroundRefresh';
 import { createServerBilling } from './billing';
+import type { MusicLibrary } from './musicLibrary/types';
 import { deviceNotificationScheduler } from './notificationScheduler';
 import { createDevicePushGateway } from './pushGateway';
 import { createServerConnection } from './serverConnection';
 import { secureSessionTokenStorage } from './sessionTokenStorage';
 import { deviceSystemUi } from './systemUi';
-import type { MusicLibrary } from './musicLibrary/types';
 
 /** `musicLibrary` is a parameter because importing its native module throws in a build that lacks it. */
 export function createDeviceServices(serverUrl: string, musicLibrary: MusicLibrary): AppServices {

@@ -38,7 +38,11 @@ export function CategoryCard({ category, entries }: CategoryCardProps) {
 
   const mediaType = mediaTypeByCategory[category];
   const count = entries.length;
-  const activeEntries = entries.filter(({ follow }) => follow.state === 'active');
+  // An actor listed under TV can have a movie coming next.
+  const activeEntries = entries.filter(
+    ({ follow, nextRelease }) =>
+      follow.state === 'active' && (nextRelease?.item.type ?? mediaType) === mediaType,
+  );
   const nextRelease = activeEntries[0]?.nextRelease;
   const noReleaseText = t(
     count > 0 ? 'collection.nothingUpcoming' : `collection.prompt.${category}`,

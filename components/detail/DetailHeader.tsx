@@ -51,8 +51,7 @@ export function DetailHeader({ entry, subtitle, artworkScale = 1 }: DetailHeader
           color="onArtwork"
           isCentered
           numberOfLines={2}
-          minimumFontScale={MIN_TITLE_FONT_SIZE / typeScale.screenTitle.fontSize}
-          style={styles.title}
+          minimumFontScale={MIN_TITLE_FONT_SIZE / typeScale.fittedTitle.fontSize}
         >
           {entry.title}
         </FittedText>
@@ -87,6 +86,4 @@ const styles = StyleSheet.create({
     minHeight: metrics.touchTarget,
     paddingVertical: 4,
   },
-  // A fixed line height would not shrink with the font.
-  title: { lineHeight: undefined, letterSpacing: -0.2 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FollowToggle } from '@/components/follow/FollowToggle';
 import { useFollowActions } from '@/components/follow/useFollowActions';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { TapTarget } from '@/components/ui/TapTarget';
@@ -11,6 +12,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { EntrySummary, MediaType } from '@/lib/api.gen';
 import { useStoreSelector } from '@/store/hooks';
 import { selectLiveFollow } from '@/store/selectors/follows';
+import { selectSourcePerson } from '@/store/selectors/releases';
 
 interface FollowControlsProps {
   entry: EntrySummary;
@@ -22,6 +24,7 @@ export function FollowControls({ entry, contextType }: FollowControlsProps) {
   const palette = usePalette();
   const applyAction = useFollowActions(entry);
   const follow = useStoreSelector((state) => selectLiveFollow(state, entry.id));
+  const sourcePerson = useStoreSelector((state) => selectSourcePerson(state, entry.id));
   const muteAction = follow?.notify ? 'mute' : 'unmute';
 
   return (
@@ -49,12 +52,18 @@ export function FollowControls({ entry, contextType }: FollowControlsProps) {
           </TapTarget>
         )}
       </View>
+      {sourcePerson && (
+        <AppText variant="secondary" color="secondaryText" isCentered style={styles.source}>
+          {t('detail.inFeedThrough', { name: sourcePerson.name })}
+        </AppText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingHorizontal: metrics.screenMargin },
+  source: { paddingHorizontal: metrics.screenMargin, paddingTop: 8 },
   muteButton: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 54,
     height: 54,
+    marginTop: -20,
     borderRadius: metrics.pillRadius,
     boxShadow: shadows.floating,
   },

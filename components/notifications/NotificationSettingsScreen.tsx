@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,6 @@ import { useStoreSelector } from '@/store/hooks';
 import { selectMutedEntries } from '@/store/selectors/collection';
 import { selectPreferences } from '@/store/slices/preferencesSlice';
 import { selectIsPremium } from '@/store/slices/sessionSlice';
-import { router } from 'expo-router';
 
 import { HourSheet } from './HourSheet';
 

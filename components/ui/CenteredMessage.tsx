@@ -24,7 +24,12 @@ export function CenteredMessage({
   return (
     <View style={styles.message}>
       {icon ? <IconTile icon={icon} size={72} /> : illustration}
-      <AppText role="heading" variant={titleVariant} isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant={titleVariant}
+        isCentered
+        style={[styles.title, titleVariant === 'headline' && styles.narrowTitle]}
+      >
         {title}
       </AppText>
       <AppText color="secondaryText" isCentered style={styles.body}>
@@ -37,5 +42,6 @@ export function CenteredMessage({
 const styles = StyleSheet.create({
   message: { alignSelf: 'stretch', alignItems: 'center', gap: 6, paddingVertical: 10 },
   title: { width: '100%', maxWidth: 400, marginTop: 16 },
+  narrowTitle: { maxWidth: 290 },
   body: { width: '100%', maxWidth: 320 },
 });

@@ -11,7 +11,7 @@ export function FittedText(props: FittedTextProps) {
   return (
     <AppText
       testID="fitted-text"
-      variant="screenTitle"
+      variant="fittedTitle"
       adjustsFontSizeToFit
       allowFontScaling={false}
       {...props}

@@ -2,12 +2,12 @@ import type { AppServices } from '@/services/appServices';
 import type { PushMessage } from '@/services/pushGateway';
 
 import { createDevServices, loadPushToken, relayPushMessages } from '../devServices';
+import { createBrowserSystemUi } from './browserSystemUi';
+import { readPreviewOption, writePreviewOption } from './previewOptions';
 import { FakeNotificationScheduler } from '../fakes/notificationScheduler';
 import { FakePushGateway } from '../fakes/pushGateway';
 import { createFakeSessionTokenStorage } from '../fakes/sessionTokenStorage';
 import { showBanner } from '../overlay/overlayState';
-import { createBrowserSystemUi } from './browserSystemUi';
-import { readPreviewOption, writePreviewOption } from './previewOptions';
 
 const SCHEDULER_INTERVAL_MS = 1_000;
 

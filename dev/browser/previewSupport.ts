@@ -1,6 +1,5 @@
-import { maybeCompleteAuthSession } from 'expo-web-browser';
-
 import { typeScale } from '@/constants/typography';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { savePreviewOptionsFromUrl } from './previewOptions';
 
@@ -26,7 +25,7 @@ function emulateFontFitting() {
   function fitTexts() {
     for (const text of document.querySelectorAll<HTMLElement>('[data-testid="fitted-text"]')) {
       for (
-        let fontSize: number = typeScale.screenTitle.fontSize;
+        let fontSize: number = typeScale.fittedTitle.fontSize;
         fontSize >= MIN_FONT_SIZE;
         fontSize -= 0.5
       ) {

@@ -1,8 +1,7 @@
-import { addYears } from 'date-fns/addYears';
-import { subDays } from 'date-fns/subDays';
-
 import { type Billing, type BillingResult, createServerBilling } from '@/services/billing';
 import type { ServerConnection } from '@/services/serverConnection';
+import { addYears } from 'date-fns/addYears';
+import { subDays } from 'date-fns/subDays';
 
 /** A store whose every purchase ends as `chooseResult` says. It sets the tier through the dev server. */
 export function createFakeBilling(

@@ -1,6 +1,5 @@
-import { delay } from 'es-toolkit';
-
 import type { MusicLibrary } from '@/services/musicLibrary/types';
+import { delay } from 'es-toolkit';
 
 const TRACK_DELAY_MS = 120;
 

@@ -3,9 +3,9 @@ import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios
 
 import type { AppServices } from '@/services/appServices';
 
+import { type ApiError, isApiError } from './apiError';
 import { connectivityChanged } from '../slices/deviceSlice';
 import { sessionExpired } from '../slices/sessionSlice';
-import { type ApiError, isApiError } from './apiError';
 
 type RequestResult = { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
 

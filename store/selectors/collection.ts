@@ -13,11 +13,11 @@ import {
   type ReleaseGroup,
 } from '@/lib/releaseGroups';
 
+import { selectLiveFollows } from './follows';
+import { selectCatalog } from './releases';
 import { selectSummariesById } from '../slices/catalogSlice';
 import { selectToday } from '../slices/deviceSlice';
 import { selectRejectedFollows } from '../slices/queueSlice';
-import { selectLiveFollows } from './follows';
-import { selectCatalog } from './releases';
 
 export interface FollowedEntry {
   follow: Follow;

@@ -7,10 +7,10 @@ import { buildRecentSections, buildUpcomingSections } from '@/lib/feed';
 import { type FollowedRelease, listFollowedReleases } from '@/lib/followedReleases';
 import { hasExactDate, isUpcoming } from '@/lib/releaseGroups';
 
+import { selectLiveFollows } from './follows';
 import { selectItemsById, selectPeopleById } from '../slices/catalogSlice';
 import { selectToday } from '../slices/deviceSlice';
 import { selectFeedTypes } from '../slices/preferencesSlice';
-import { selectLiveFollows } from './follows';
 
 export const selectCatalog = createSelector(
   [selectItemsById, selectPeopleById],
@@ -62,4 +62,10 @@ export const selectFirstReleaseAfter = createSelector(
   [selectVisibleReleases, (_, date: CalendarDate) => date],
   (releases, date) =>
     releases.find(({ release }) => hasExactDate(release) && release.periodEnd > date)?.release,
+);
+
+/** Returns the followed person who brings `itemId` into the feed, when the title has no follow of its own. */
+export const selectSourcePerson = createSelector(
+  [selectFollowedReleases, (_, itemId: string) => itemId],
+  (releases, itemId) => releases.find(({ release }) => release.item.id === itemId)?.viaPerson,
 );
