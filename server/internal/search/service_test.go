@@ -94,7 +94,7 @@ func TestFindIDsMatchesTitleAsTyped(t *testing.T) {
 		"千と千尋の神隠し":               {"千尋", "神隠し"},
 		"오징어 게임":                 {"게임", "징어"},
 		"Война и мир":            {"МИР", "войн"},
-		"Interstellar Voyage":    {"interstullar", "intrestellar", "interstelar", "innterstellar", "interstullar voyahe"},
+		"Interstellar Voyage":    {"interstullar", "intrestellar", "intrstellar", "innterstellar", "interstullar voyahe"},
 		"!!!":                    {"!!!"},
 		"100% Wolf":              {"100%"},
 	}

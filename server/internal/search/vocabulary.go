@@ -10,9 +10,9 @@ import (
 )
 
 const (
-	// A shorter prefix starts too many words to count, and is never the rarest in practice.
-	minCountedPrefixBytes = 3
 	maxCountedPrefixCount = 6
+	// The count of a prefix of more words is a lower bound, which suffices to show that it is common.
+	maxCountedWordCount = 500
 
 	minCorrectedWordLength = 4
 	maxCorrectedWordLength = 24
@@ -27,8 +27,9 @@ func countPrefixEntries(db *gorm.DB, prefixes []string) ([]searchWord, error) {
 	prefixes = slices.Compact(slices.SortedFunc(slices.Values(prefixes), compareByDescendingLength))
 	var selects []clause.Expr
 	for _, prefix := range prefixes[:min(len(prefixes), maxCountedPrefixCount)] {
-		selects = append(selects, gorm.Expr("SELECT ? AS word, COALESCE(SUM(entry_count), 0) AS entry_count FROM search_words WHERE ?",
-			prefix, buildPrefixCondition("word", prefix)))
+		selects = append(selects, gorm.Expr(`SELECT ? AS word, COALESCE(SUM(entry_count), 0) AS entry_count
+			FROM (SELECT entry_count FROM search_words WHERE ? LIMIT ?) AS counted_words`,
+			prefix, buildPrefixCondition("word", prefix), maxCountedWordCount))
 	}
 	var counts []searchWord
 	err := db.Raw("? ORDER BY entry_count, word", joinExpressions(selects, " UNION ALL ")).Scan(&counts).Error
@@ -41,11 +42,10 @@ func compareByDescendingLength(a, b string) int {
 
 // findRarestPrefix returns the element of prefixes that matches the fewest entries.
 func findRarestPrefix(db *gorm.DB, prefixes []string) (string, error) {
-	candidates := slices.DeleteFunc(slices.Clone(prefixes), func(prefix string) bool { return len(prefix) < minCountedPrefixBytes })
-	if len(candidates) < 2 {
-		return slices.MinFunc(prefixes, compareByDescendingLength), nil
+	if len(prefixes) == 1 {
+		return prefixes[0], nil
 	}
-	counts, err := countPrefixEntries(db, candidates)
+	counts, err := countPrefixEntries(db, prefixes)
 	if err != nil {
 		return "", err
 	}
