@@ -97,7 +97,7 @@ func (s *Service) insertInactiveCode(ctx context.Context, email, code string) (i
 	for quotaIndex := range maxCodesPerPeriod {
 		row := model.EmailCode{Email: email, QuotaIndex: quotaIndex, CodeHash: hashEmailCode(email, code), CreatedAt: now}
 		var isInserted bool
-		err := retryOnDeadlock(func() (err error) {
+		err := database.RetryOnDeadlock(func() (err error) {
 			isInserted, err = insertIfAbsent(db, &row)
 			return err
 		})

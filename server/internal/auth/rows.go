@@ -2,32 +2,18 @@ package auth
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
-	"github.com/go-sql-driver/mysql"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/database"
 )
 
-var errDeadlock = &mysql.MySQLError{Number: 1213}
-
 // insertIfAbsent inserts row unless one of its unique keys exists. It waits for a concurrent insert of that key.
 func insertIfAbsent(db *gorm.DB, row any) (isInserted bool, err error) {
 	result := db.Clauses(clause.OnConflict{DoNothing: true}).Create(row)
 	return result.RowsAffected == 1, result.Error
-}
-
-// retryOnDeadlock repeats operation, one statement or transaction, while InnoDB rolls it back as a deadlock
-// victim. Duplicate-key checks lock gaps at every isolation level, so concurrent inserts of one key can deadlock.
-func retryOnDeadlock(operation func() error) error {
-	for {
-		if err := operation(); !errors.Is(err, errDeadlock) {
-			return err
-		}
-	}
 }
 
 // consumeRow deletes and returns the row that matches condition. Of concurrent callers, only one receives it.

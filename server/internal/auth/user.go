@@ -18,7 +18,7 @@ func (s *Service) FindOrCreateUser(ctx context.Context, email string, preference
 		return model.User{}, err
 	}
 	var user model.User
-	err = retryOnDeadlock(func() error {
+	err = database.RetryOnDeadlock(func() error {
 		return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 			if err := s.insertUser(tx, model.User{ID: uuid.NewString(), Email: &email}, preferences); err != nil {
 				return err

@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/url"
 	"regexp"
@@ -59,12 +60,6 @@ func Ping(ctx context.Context, db *gorm.DB) error {
 	return db.WithContext(ctx).Exec("DO 1").Error
 }
 
-// RunTransaction runs operation at READ COMMITTED. Under REPEATABLE READ, a SELECT before a
-// row lock would make later reads stale, and gap locks would deadlock concurrent inserts.
-func RunTransaction(ctx context.Context, db *gorm.DB, operation func(tx *gorm.DB) error) error {
-	return db.WithContext(ctx).Transaction(operation, &sql.TxOptions{Isolation: sql.LevelReadCommitted})
-}
-
 func parseURL(databaseURL string) (*mysql.Config, error) {
 	// The URL holds a password, so no error repeats it.
 	parsed, err := url.Parse(databaseURL)
@@ -83,6 +78,7 @@ func parseURL(databaseURL string) (*mysql.Config, error) {
 	driverConfig.User = parsed.User.Username()
 	driverConfig.Passwd, _ = parsed.User.Password()
 	driverConfig.ParseTime = true
+	driverConfig.Logger = slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn)
 	driverConfig.Timeout = connectTimeout
 	// The driver escapes parameters itself, which saves the round trips of a prepared statement.
 	driverConfig.InterpolateParams = true

@@ -19,7 +19,7 @@ type Target struct {
 }
 
 // BuildFollowID returns the UUIDv5 of "kind:id" in the URL namespace.
-// The app derives the same id, so that offline devices agree on it.
+// Two devices that follow one target offline therefore write the same row.
 func (t Target) BuildFollowID() string {
 	return uuid.NewSHA1(uuid.NameSpaceURL, []byte(string(t.Kind)+":"+t.ID)).String()
 }

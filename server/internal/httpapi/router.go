@@ -44,7 +44,6 @@ type Services struct {
 // handler implements openapi.ServerInterface, with one file for each area.
 type handler struct {
 	Services
-	openapi.ServerInterface
 }
 
 // NewRouter returns the API with its middleware.

@@ -2,12 +2,10 @@ package notification
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"regexp"
 	"time"
 
-	"github.com/go-sql-driver/mysql"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -16,12 +14,6 @@ import (
 	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
-
-// The uniqueness check on tokens takes gap locks even at READ COMMITTED,
-// so concurrent registrations of adjacent tokens can deadlock.
-const maxRegistrationAttemptCount = 5
-
-var errDeadlock = &mysql.MySQLError{Number: 1213}
 
 // timeZonePattern excludes the host-specific file paths that time.LoadLocation also accepts.
 var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
@@ -39,14 +31,11 @@ func (s *Service) SaveDeviceToken(ctx context.Context, session model.Session, re
 	if err := validateTimeZone(registration.TimeZone); err != nil {
 		return err
 	}
-	for attemptCount := 1; ; attemptCount++ {
-		err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	return database.RetryOnDeadlock(func() error {
+		return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 			return storeRegistration(tx, session, registration, s.now())
 		})
-		if !errors.Is(err, errDeadlock) || attemptCount == maxRegistrationAttemptCount {
-			return err
-		}
-	}
+	})
 }
 
 // DeleteDeviceToken removes the token of sessionID, if it has one.
