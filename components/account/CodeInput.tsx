@@ -19,12 +19,10 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   const palette = usePalette();
 
   function changeText(text: string) {
-    // Input after a complete code starts a new one.
-    const newText =
-      code.length === SIGN_IN_CODE_LENGTH && text.length > code.length
-        ? text.replace(code, '')
-        : text;
-    onChange(newText.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH));
+    const digits = text.replace(/\D/g, '');
+    // A pasted code replaces the typed digits, and a digit after a complete code starts a new one.
+    const newDigits = digits.length > SIGN_IN_CODE_LENGTH ? digits.replace(code, '') : digits;
+    onChange(newDigits.slice(0, SIGN_IN_CODE_LENGTH));
   }
 
   function getBorderColor(index: number) {
@@ -49,13 +47,12 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
           </View>
         ))}
       </View>
-      {/* No maxLength: it would cut a pasted "123 456". */}
+      {/* No maxLength: it would cut a pasted "123 456". No caretHidden: it disables the Paste menu. */}
       <TextInput
         aria-label={t('account.codeLabel')}
         value={code}
         onChangeText={changeText}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         selectionColor="transparent"

@@ -12,8 +12,11 @@ import { shadows } from '@/constants/colors';
 import { metrics } from '@/constants/metrics';
 import { typeScale } from '@/constants/typography';
 import type { EntrySummary, EntryType } from '@/lib/api.gen';
+import { truncateText } from '@/lib/text';
 
 const MIN_TITLE_FONT_SIZE = 11;
+/** About what two lines hold at that size. React Native 0.86 ignores minimumFontScale and would shrink further. */
+const MAX_FITTED_TITLE_LENGTH = 125;
 
 const artworkWidths: Record<EntryType, number> = {
   movie: 140,
@@ -43,6 +46,7 @@ export function DetailHeader({ entry, subtitle, artworkScale = 1 }: DetailHeader
         style={styles.artwork}
       />
       <TapTarget
+        aria-label={entry.title}
         accessibilityHint={t('detail.fullTitleHint')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.titleTarget}
@@ -53,7 +57,7 @@ export function DetailHeader({ entry, subtitle, artworkScale = 1 }: DetailHeader
           numberOfLines={2}
           minimumFontScale={MIN_TITLE_FONT_SIZE / typeScale.fittedTitle.fontSize}
         >
-          {entry.title}
+          {truncateText(entry.title, MAX_FITTED_TITLE_LENGTH)}
         </FittedText>
       </TapTarget>
       {subtitle}

@@ -51,13 +51,13 @@ export function DetailLayout({ children, ...layoutProps }: DetailLayoutProps) {
 }
 
 function OneColumnLayout({ entry, contextType, subtitle, children }: DetailLayoutProps) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isTitleScrolledAway, setIsTitleScrolledAway] = useState(false);
   const titleOffset = headerHeight - TITLE_BLOCK_HEIGHT - top - metrics.headerHeight;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { marginLeft: left, marginRight: right }]}>
       <View style={[styles.backdrop, { height: headerHeight + BACKDROP_OVERLAP }]}>
         <ArtworkBackdrop subject={entry} />
       </View>

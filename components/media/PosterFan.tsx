@@ -52,6 +52,6 @@ export function PosterFan({ mediaTypes }: PosterFanProps) {
 }
 
 const styles = StyleSheet.create({
-  fan: { alignSelf: 'stretch', alignItems: 'center' },
+  fan: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', paddingBottom: 20 },
   poster: { position: 'absolute', boxShadow: shadows.artwork },
 });

@@ -44,7 +44,13 @@ export function CalendarFeedLink({ url }: CalendarFeedLinkProps) {
   return (
     <>
       <Card style={[styles.link, { backgroundColor: palette.surface }]}>
-        <AppText variant="secondary" weight="semiBold" selectable>
+        <AppText
+          variant="secondary"
+          weight="semiBold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          selectable
+        >
           {url}
         </AppText>
       </Card>

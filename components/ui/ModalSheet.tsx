@@ -4,7 +4,8 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +25,7 @@ export function ModalSheet({ label, children, onClose }: ModalSheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isScreenFocused = useIsFocused();
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -35,6 +37,11 @@ export function ModalSheet({ label, children, onClose }: ModalSheetProps) {
     });
     return () => backSubscription.remove();
   }, []);
+
+  // A tapped notification can open another screen, which the sheet would cover.
+  useEffect(() => {
+    if (!isScreenFocused) onClose();
+  }, [isScreenFocused, onClose]);
 
   // An unmounted sheet also reports the end of its closing animation, which must not close the next one.
   function handleDismiss() {
@@ -48,6 +55,7 @@ export function ModalSheet({ label, children, onClose }: ModalSheetProps) {
       // An accessible container would hide the controls inside it from VoiceOver.
       accessible={false}
       topInset={insets.top}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - metrics.maxFormWidth) / 2) }}
       backgroundStyle={[styles.background, { backgroundColor: palette.background }]}
@@ -56,7 +64,6 @@ export function ModalSheet({ label, children, onClose }: ModalSheetProps) {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + 20 }]}
@@ -65,6 +72,15 @@ export function ModalSheet({ label, children, onClose }: ModalSheetProps) {
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver out of the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -81,6 +97,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: metrics.panelRadius,

@@ -10,7 +10,7 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
   const mark = isSelected ? (
     <Icon name="checkmark-circle" size={26} color="accent" />
   ) : (
-    <Icon name="ellipse-outline" size={26} color="border" />
+    <Icon name="ellipse-outline" size={26} color="secondaryText" />
   );
   return <ListRow role="radio" aria-checked={isSelected} trailing={mark} {...rowProps} />;
 }

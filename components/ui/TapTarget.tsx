@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -11,10 +12,11 @@ export interface TapTargetProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable that shows its pressed and disabled states. */
-export function TapTarget({ style, ...pressableProps }: TapTargetProps) {
+export function TapTarget({ role = 'button', style, ...pressableProps }: TapTargetProps) {
   return (
     <Pressable
-      role="button"
+      // iOS has no tab trait, and would read a tab as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -60,7 +60,14 @@ function ToastContent({
           {text1}
         </AppText>
         {onUndo && (
-          <ActionButton variant="text" isCompact label={t('common.undo')} onPress={undoAction} />
+          <ActionButton
+            variant="text"
+            isCompact
+            label={t('common.undo')}
+            onPress={undoAction}
+            // Otherwise the toast's swipe gesture takes the touch when the finger moves slightly.
+            cancelable={false}
+          />
         )}
       </View>
     </PaletteContext>

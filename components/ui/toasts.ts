@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { getErrorText } from './errorText';
@@ -22,6 +22,8 @@ export function showErrorToast(error: unknown): void {
 }
 
 function showToast(type: 'success' | 'error', message: string, actions: ToastActions) {
+  // On Android the keyboard would cover the toast.
+  Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type, text1: message, props: actions, visibilityTime: TOAST_DURATION_MS });
 }
