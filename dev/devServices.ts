@@ -14,9 +14,13 @@ const DEV_SERVER_PORT = 8080;
 const PUSH_TOKEN_KEY = 'dev/pushToken';
 const PUSH_POLL_INTERVAL_MS = 2_000;
 
-/** The production services with the fakes that phone and browser share. `host` runs the dev server. */
-export function createDevServices(host: string): AppServices {
-  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `http://${host}:${DEV_SERVER_PORT}`;
+/** `host` serves the app's bundle, and by default also runs the dev server. */
+export function getServerUrl(host: string): string {
+  return process.env.EXPO_PUBLIC_SERVER_URL ?? `http://${host}:${DEV_SERVER_PORT}`;
+}
+
+/** The production services with the fakes that phone and browser share. */
+export function createDevServices(serverUrl: string): AppServices {
   const musicLibrary = createFakeMusicLibrary(() =>
     promptChoice('Test music library: allow access?', { Allow: true, "Don't allow": false }),
   );

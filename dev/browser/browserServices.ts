@@ -1,7 +1,7 @@
 import type { AppServices } from '@/services/appServices';
 import type { PushMessage } from '@/services/pushGateway';
 
-import { createDevServices, loadPushToken, relayPushMessages } from '../devServices';
+import { createDevServices, getServerUrl, loadPushToken, relayPushMessages } from '../devServices';
 import { createBrowserSystemUi } from './browserSystemUi';
 import { readPreviewOption, writePreviewOption } from './previewOptions';
 import { FakeNotificationScheduler } from '../fakes/notificationScheduler';
@@ -13,7 +13,9 @@ const SCHEDULER_INTERVAL_MS = 1_000;
 
 /** Replaces the services that need a phone. */
 export function createBrowserServices(): AppServices {
-  const services = createDevServices(location.hostname);
+  const services = createDevServices(
+    readPreviewOption('serverUrl') || getServerUrl(location.hostname),
+  );
   const notificationScheduler = new FakeNotificationScheduler();
   const pushGateway = createPushGateway(services);
 

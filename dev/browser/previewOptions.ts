@@ -1,4 +1,4 @@
-const OPTION_NAMES = ['notifications', 'remotePush', 'offer', 'musicLibrary'] as const;
+const OPTION_NAMES = ['notifications', 'remotePush', 'offer', 'musicLibrary', 'serverUrl'] as const;
 
 type OptionName = (typeof OPTION_NAMES)[number];
 
