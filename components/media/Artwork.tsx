@@ -27,6 +27,7 @@ export function Artwork({ subject, width, style }: ArtworkProps) {
   // An image that failed offline gets another attempt once the app is online.
   const hasFailed =
     failure !== undefined && failure.uri === uri && (isOffline || !failure.wasOffline);
+  const hasImage = uri !== undefined && !hasFailed;
 
   const isPerson = subject.type === 'person';
   const shape = {
@@ -36,8 +37,11 @@ export function Artwork({ subject, width, style }: ArtworkProps) {
   };
 
   return (
-    <View aria-hidden style={[styles.frame, shape, { backgroundColor: palette.fill }, style]}>
-      {uri && !hasFailed ? (
+    <View
+      aria-hidden
+      style={[styles.frame, shape, hasImage && { backgroundColor: palette.fill }, style]}
+    >
+      {hasImage ? (
         <Image
           source={uri}
           recyclingKey={subject.id}

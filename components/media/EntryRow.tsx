@@ -12,16 +12,18 @@ import type { ArtworkSubject } from './GeneratedCover';
 
 interface EntryContentProps {
   entry: ArtworkSubject;
+  /** Never truncates the title. Volumes of a series can differ only in their last word. */
+  hasFullTitle?: boolean;
   /** The lines under the title. */
   children: ReactNode;
 }
 
-export function EntryContent({ entry, children }: EntryContentProps) {
+export function EntryContent({ entry, hasFullTitle, children }: EntryContentProps) {
   return (
     <View style={styles.content}>
       <Artwork subject={entry} width={metrics.rowArtworkWidth} />
       <View style={styles.lines}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={hasFullTitle ? undefined : 2}>
           {entry.title}
         </AppText>
         {children}
@@ -39,11 +41,11 @@ interface EntryRowProps extends EntryContentProps {
 }
 
 /** A title or person in a list. A tap opens Detail. */
-export function EntryRow({ entry, children, note, control, contextType }: EntryRowProps) {
+export function EntryRow({ note, control, contextType, ...contentProps }: EntryRowProps) {
   return (
     <View style={styles.row}>
-      <TapTarget onPress={() => openDetail(entry, contextType)} style={styles.target}>
-        <EntryContent entry={entry}>{children}</EntryContent>
+      <TapTarget onPress={() => openDetail(contentProps.entry, contextType)} style={styles.target}>
+        <EntryContent {...contentProps} />
         {note}
       </TapTarget>
       {control}

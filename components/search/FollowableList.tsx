@@ -33,6 +33,7 @@ export const FollowableList = memo(function FollowableList({
       renderItem={({ item: entry }) => (
         <EntryRow
           entry={entry}
+          hasFullTitle
           contextType={contextType}
           control={<FollowToggle entry={entry} contextType={contextType} />}
         >

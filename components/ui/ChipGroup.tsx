@@ -1,4 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { metrics } from '@/constants/metrics';
 import { usePalette } from '@/hooks/usePalette';
@@ -18,8 +20,21 @@ export function ChipGroup<Value extends string>({
   onSelect,
 }: ChoiceProps<Value>) {
   const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isSelectionNearEnd =
+    options.findIndex(({ value }) => value === selectedValue) > options.length / 2;
+
+  // The selection can also change from outside, to a chip that is off screen.
+  useEffect(() => {
+    const animated = !isMotionReduced;
+    if (isSelectionNearEnd) scrollViewRef.current?.scrollToEnd({ animated });
+    else scrollViewRef.current?.scrollTo({ x: 0, animated });
+  }, [isSelectionNearEnd, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       keyboardShouldPersistTaps="handled"
