@@ -80,7 +80,8 @@ export const shadows = {
 };
 
 export const gradients = {
-  artworkScrim: ['rgba(20, 12, 24, 0.32)', 'rgba(20, 12, 24, 0.8)'],
+  artworkScrim: ['rgba(20, 12, 24, 0.38)', 'rgba(20, 12, 24, 0.84)'],
+  barScrim: ['rgba(20, 12, 24, 0.66)', 'rgba(20, 12, 24, 0.66)'],
   premium: ['#3D0F3A', '#5B1A57', '#A8386B'],
 } as const;
 

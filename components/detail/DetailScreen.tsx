@@ -66,5 +66,6 @@ function DetailPlaceholder() {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { alignItems: 'center', paddingTop: 0 },
+  // The poster starts beside the back button, as it does once loaded.
+  placeholder: { alignItems: 'center', marginTop: -metrics.headerHeight, pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DateChangeCaption } from '@/components/media/DateChangeCaption';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
@@ -18,12 +19,7 @@ import {
   listReleaseGroups,
   type ReleaseGroup,
 } from '@/lib/releaseGroups';
-import {
-  describeDateChange,
-  describeRelease,
-  formatRegionalDate,
-  joinLabels,
-} from '@/lib/releaseLabels';
+import { describeRelease, formatRegionalDate, joinLabels } from '@/lib/releaseLabels';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -92,10 +88,7 @@ function ReleaseDateRow({ release }: { release: ReleaseGroup }) {
         describeRelease(release) ?? t(`release.kind.${release.kind}`),
         episodeTitle,
       )}
-      description={joinLabels(
-        formatRegionalDate(release, today, 'long'),
-        describeDateChange(release, today),
-      )}
+      description={formatRegionalDate(release, today, 'long')}
       trailing={
         hasCountdown && (
           <AppText
@@ -107,7 +100,9 @@ function ReleaseDateRow({ release }: { release: ReleaseGroup }) {
           </AppText>
         )
       }
-    />
+    >
+      <DateChangeCaption release={release} />
+    </ListRow>
   );
 }
 

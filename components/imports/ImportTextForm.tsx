@@ -13,6 +13,7 @@ interface ImportTextFormProps {
   value: string;
   onChangeText: (text: string) => void;
   request: ImportRequest;
+  onImported?: () => void;
 }
 
 /** A field for a link or a profile, and the button that imports it. The server validates the text. */
@@ -20,11 +21,13 @@ export function ImportTextForm({
   submitLabel,
   onChangeText,
   request,
+  onImported,
   ...fieldProps
 }: ImportTextFormProps) {
   const { t } = useTranslation();
   const { startImport, clearError, isRunning, errorMessage, canRetry } = useImportJob(
     () => request,
+    onImported,
   );
 
   function changeText(text: string) {

@@ -53,6 +53,7 @@ export function WishlistCard() {
         )}
         value={profileId}
         onChangeText={setTypedProfileId}
+        onImported={() => setTypedProfileId(undefined)}
         request={{ kind: 'wishlist', profileId }}
       />
       {wishlist?.profileId && (

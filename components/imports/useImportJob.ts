@@ -21,6 +21,7 @@ const TEMPORARY_ERROR_CODES: readonly ApiError['code'][] = [
 /** Runs one card's import and opens its candidates. `buildRequest` yields undefined to abandon the import. */
 export function useImportJob(
   buildRequest: (signal: AbortSignal) => ImportRequest | Promise<ImportRequest | undefined>,
+  onImported?: () => void,
 ) {
   const dispatch = useStoreDispatch();
   const [error, setError] = useState<unknown>();
@@ -37,8 +38,12 @@ export function useImportJob(
     const job =
       request && !signal.aborted ? await dispatch(runImportJob(request, signal)) : undefined;
     if (!job || signal.aborted) return;
-    if (job.status === 'failed') setError({ code: job.error });
-    else router.push(`/import/${job.id}`);
+    if (job.status === 'failed') {
+      setError({ code: job.error });
+      return;
+    }
+    onImported?.();
+    router.push(`/import/${job.id}`);
   }
 
   const [startImport, isRunning] = useAsyncAction(runImport, setError);

@@ -9,10 +9,12 @@ import { type ArtworkSubject, CoverGradient } from './GeneratedCover';
 
 interface ArtworkBackdropProps {
   subject: ArtworkSubject;
+  /** `barScrim` is even, for a strip too short for a gradient. */
+  scrim?: 'artworkScrim' | 'barScrim';
 }
 
 /** Fills its parent with blurred artwork, dark enough for white text. */
-export function ArtworkBackdrop({ subject }: ArtworkBackdropProps) {
+export function ArtworkBackdrop({ subject, scrim = 'artworkScrim' }: ArtworkBackdropProps) {
   const uri = useImageUri(subject.posterUrl);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
@@ -26,7 +28,7 @@ export function ArtworkBackdrop({ subject }: ArtworkBackdropProps) {
           style={styles.image}
         />
       )}
-      <LinearGradient colors={gradients.artworkScrim} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={gradients[scrim]} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -8,7 +8,6 @@ import { countDaysBetween } from '@/lib/dates';
 import type { FeedRelease } from '@/lib/feed';
 import { hasExactDate } from '@/lib/releaseGroups';
 import {
-  describeDateChange,
   describeFallbackRegion,
   describeRelease,
   formatRegionalDate,
@@ -16,6 +15,7 @@ import {
 } from '@/lib/releaseLabels';
 
 import { Artwork } from './Artwork';
+import { DateChangeCaption } from './DateChangeCaption';
 import { DayCountdown } from './DayCountdown';
 import { EntryRow } from './EntryRow';
 import { RowCaption, RowCaptionGroup } from './RowCaption';
@@ -37,7 +37,6 @@ export const ReleaseRow = memo(function ReleaseRow({
   const { t } = useTranslation();
   const today = useToday();
   const entry = summarizeItem(release.item);
-  const dateChangeText = describeDateChange(release, today);
   const dateText = isInAgenda
     ? describeFallbackRegion(release)
     : formatRegionalDate(release, today, 'medium');
@@ -64,7 +63,7 @@ export const ReleaseRow = memo(function ReleaseRow({
             leading={<Artwork subject={summarizePerson(viaPerson)} width={18} />}
           />
         )}
-        {dateChangeText && <RowCaption isWarning icon="swap-horizontal" text={dateChangeText} />}
+        <DateChangeCaption release={release} />
         {isMuted && <RowCaption icon="notifications-off-outline" text={t('follow.muted')} />}
       </RowCaptionGroup>
     </EntryRow>

@@ -14,6 +14,8 @@ export interface ListRowProps extends Pick<
 > {
   label: string;
   description?: string;
+  /** Shown under the description. */
+  children?: ReactNode;
   icon?: IconName;
   iconColor?: ColorName;
   /** Shown where the icon would be. */
@@ -28,6 +30,7 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   label,
   description,
+  children,
   icon,
   iconColor,
   leading,
@@ -52,6 +55,7 @@ export function ListRow({
               {description}
             </AppText>
           )}
+          {children}
         </View>
         {value && (
           <AppText color="secondaryText" style={styles.labels}>

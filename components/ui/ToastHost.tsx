@@ -18,15 +18,7 @@ const TAB_BAR_CLEARANCE = 92;
 const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  const hasTabBar = useSegments()[0] === '(tabs)';
-  return (
-    <Toast
-      config={toastConfig}
-      position="bottom"
-      bottomOffset={bottom + (hasTabBar ? TAB_BAR_CLEARANCE : metrics.screenMargin)}
-    />
-  );
+  return <Toast config={toastConfig} position="bottom" bottomOffset={0} />;
 }
 
 function renderToast(params: ToastConfigParams<ToastActions>) {
@@ -42,6 +34,10 @@ function ToastContent({
   props: { onUndo },
 }: ToastConfigParams<ToastActions>) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  // The library fixes its own offset when a toast appears, but a toast can outlast its screen.
+  const hasTabBar = useSegments()[0] === '(tabs)';
+  const marginBottom = bottom + (hasTabBar ? TAB_BAR_CLEARANCE : metrics.screenMargin);
 
   function undoAction() {
     hide();
@@ -50,7 +46,7 @@ function ToastContent({
 
   return (
     <PaletteContext value={darkPalette}>
-      <View role="status" aria-hidden={!isVisible} style={styles.toast}>
+      <View role="status" aria-hidden={!isVisible} style={[styles.toast, { marginBottom }]}>
         {type === 'success' ? (
           <Icon name="checkmark-circle" color="success" />
         ) : (
