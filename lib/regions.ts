@@ -8,6 +8,8 @@ export interface Region {
   name: string;
 }
 
+export const DEFAULT_REGION = 'US';
+
 const namesByCode: Record<string, string> = countryNames;
 
 /** Abbreviations that people type and that are not ISO 3166-1 alpha-2 codes. */

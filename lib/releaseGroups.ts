@@ -2,8 +2,18 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { MEDIA_TYPES } from '@/constants/media';
 
-import type { CalendarDate, MediaItem, Release } from './api.gen';
+import type { CalendarDate, MediaItem, Release, ReleaseKind } from './api.gen';
 import { getPeriodEnd } from './dates';
+
+/** The server's order. Of a title's releases on one date, only the first notifies. */
+const KIND_ORDER: readonly ReleaseKind[] = [
+  'theatrical',
+  'digital',
+  'episode',
+  'album',
+  'game',
+  'book',
+];
 
 /**
  * The releases of one title that share a kind and a date, such as a season that arrives at once.
@@ -38,12 +48,13 @@ function getGroupId(item: MediaItem, { kind, date = '', precision }: Release): s
   return precision === 'day' ? id : `${id}/${precision}`;
 }
 
-/** Orders by date, media type and title. Undated releases come last. */
+/** Orders by date, media type, title and kind. Undated releases come last. */
 export function compareReleaseGroups(a: ReleaseGroup, b: ReleaseGroup): number {
   return (
     compareStrings(a.periodEnd, b.periodEnd) ||
     MEDIA_TYPES.indexOf(a.item.type) - MEDIA_TYPES.indexOf(b.item.type) ||
-    compareStrings(a.item.title, b.item.title)
+    compareStrings(a.item.title, b.item.title) ||
+    KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind)
   );
 }
 
