@@ -21,6 +21,8 @@ export interface AppServices {
   musicLibrary: MusicLibrary;
   notificationScheduler: NotificationScheduler;
   pushGateway: PushGateway;
+  /** Restarts the JavaScript engine. */
+  reloadApp(): Promise<void>;
   server: ServerConnection;
   sessionTokenStorage: SessionTokenStorage;
   storage: KeyValueStorage;

@@ -1,9 +1,7 @@
 import type { Day } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { isRegionCode } from '@/lib/regions';
-
-const DEFAULT_REGION = 'US';
+import { DEFAULT_REGION, isRegionCode } from '@/lib/regions';
 
 export function getDeviceRegion(): string {
   const { regionCode } = getLocales()[0];

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 
 import type { AppServices } from './appServices';
 import { deviceBackgroundRefresh } from './backgroundRefresh';
@@ -19,6 +20,7 @@ export function createDeviceServices(serverUrl: string, musicLibrary: MusicLibra
     musicLibrary,
     notificationScheduler: deviceNotificationScheduler,
     pushGateway: createDevicePushGateway(server),
+    reloadApp: () => reloadAppAsync(),
     server,
     sessionTokenStorage: secureSessionTokenStorage,
     storage: AsyncStorage,

@@ -14,6 +14,7 @@ export function createAppStore(services: AppServices) {
     services,
     stateStorage: createStateStorage(services.storage),
     runInSeries: createTaskRunner(),
+    scheduledReleaseIds: new Set(),
   };
   return configureStore({
     reducer: rootReducer,

@@ -14,6 +14,7 @@ import { preferencesChanged, selectPreferences, selectRegion } from './slices/pr
 import { followChangeQueued } from './slices/queueSlice';
 import { loadMissingEntries } from './sync/catalogSync';
 import { syncAccount } from './sync/syncAccount';
+import { reloadInNewTimeZone } from './thunks/lifecycle';
 import {
   reconcileLocalNotifications,
   requestPermissionAfterFirstFollow,
@@ -47,6 +48,7 @@ export function createListeners(context: ThunkContext) {
   dispatchOnChange([selectTargetIds, selectRegion], loadMissingEntries);
   dispatchOnChange([selectHasFollows], requestPermissionAfterFirstFollow);
   dispatchOnChange([selectNotificationPermission, selectTimeZone], syncAccount);
+  dispatchOnChange([selectTimeZone], reloadInNewTimeZone);
   dispatchOnChange(
     [
       selectFollowedReleases,

@@ -12,6 +12,7 @@ import { notificationsSlice } from './slices/notificationsSlice';
 import { paywallSlice } from './slices/paywallSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { queueSlice } from './slices/queueSlice';
+import { recoverySlice } from './slices/recoverySlice';
 import { sessionSlice } from './slices/sessionSlice';
 
 const combinedReducer = combineSlices(
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   paywallSlice,
   preferencesSlice,
   queueSlice,
+  recoverySlice,
   serverApi,
   sessionSlice,
 );

@@ -12,6 +12,8 @@ export interface ThunkContext {
   services: AppServices;
   stateStorage: StateStorage;
   runInSeries: TaskRunner;
+  /** Scheduled since launch. After Force stop, Android still lists notifications that it will not deliver. */
+  scheduledReleaseIds: Set<string>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

@@ -3,8 +3,8 @@ import type { KeyValueStorage } from '@/services/appServices';
 /** AsyncStorage as on Android: values are stored as UTF-8, and a multiSet is all or nothing. */
 export class MemoryStorage implements KeyValueStorage {
   capacityBytes = Infinity;
-  /** Reading a key that matches rejects. */
   unreadableKeyPattern?: RegExp;
+  unwritableKeyPattern?: RegExp;
   writeCount = 0;
 
   constructor(public valuesByKey = new Map<string, string>()) {}
@@ -22,7 +22,10 @@ export class MemoryStorage implements KeyValueStorage {
 
   async multiSet(pairs: readonly (readonly [string, string])[]) {
     const nextValues = new Map(this.valuesByKey);
-    for (const [key, value] of pairs) nextValues.set(key, Buffer.from(value).toString());
+    for (const [key, value] of pairs) {
+      if (this.unwritableKeyPattern?.test(key)) throw new Error(`cannot write key "${key}"`);
+      nextValues.set(key, Buffer.from(value).toString());
+    }
     if (countBytes(nextValues) > this.capacityBytes) throw new Error('database or disk is full');
     this.valuesByKey = nextValues;
     this.writeCount += 1;

@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import '@/locales/i18n';
@@ -15,3 +16,6 @@ jest.mock('expo-localization', () => ({
 
 // Redux Toolkit notifies subscribers in an animation frame, which must not outlive the test environment.
 afterAll(() => delay(10));
+
+// Otherwise each test file's copy of axios adds its listeners to the same keep-alive sockets.
+afterAll(() => globalAgent.destroy());

@@ -6,6 +6,7 @@ import type { EntrySummary, Follow } from '@/lib/api.gen';
 import { type FollowAction, followActionValues } from '@/lib/followActions';
 import { createAppStore } from '@/store/createAppStore';
 import { selectLiveFollows } from '@/store/selectors/follows';
+import { selectUpcomingSections } from '@/store/selectors/releases';
 import { syncAccount } from '@/store/sync/syncAccount';
 import { changeEntryFollow } from '@/store/thunks/follows';
 import { refreshDeviceState } from '@/store/thunks/lifecycle';
@@ -42,6 +43,12 @@ export async function createPremiumDevice(options?: TestServiceOptions) {
   const device = await createMemberDevice(options);
   await setTier(device, 'premium');
   return device;
+}
+
+/** Two devices on one new free account. */
+export async function createDevicePair() {
+  const firstDevice = await createMemberDevice();
+  return [firstDevice, await createMemberDevice({ email: firstDevice.email })];
 }
 
 /** Kills the app and launches it again on what it had stored. `device` is unusable afterward. */
@@ -83,6 +90,11 @@ export function syncDevice(device: TestDevice) {
   return dispatchAndWait(device, syncAccount());
 }
 
+export function reconnectDevice(device: TestDevice) {
+  device.services.network.setMode('online');
+  return syncDevice(device);
+}
+
 /** Signs in, to a new account by default, and returns the email. */
 export async function signIn(device: TestDevice, email = createUniqueEmail()) {
   const code = await requestEmailCode(email);
@@ -105,6 +117,16 @@ export function applyFollowAction(device: TestDevice, action: FollowAction, entr
 
 export async function followEntries(device: TestDevice, entries: EntrySummary[]) {
   for (const entry of entries) await applyFollowAction(device, 'follow', entry);
+}
+
+export function listSortedIds(entries: { id: string }[]) {
+  return entries.map((entry) => entry.id).sort();
+}
+
+/** The ids of the titles under Upcoming, sorted. */
+export function listFeedItemIds({ store }: TestDevice) {
+  const rows = selectUpcomingSections(store.getState()).flatMap((section) => section.releases);
+  return listSortedIds(rows.map(({ release }) => release.item));
 }
 
 /** The target ids of the follows that the device shows, sorted. */

@@ -47,6 +47,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
         await server.http.put('/device-token', { token, platform: 'test', timeZone });
       },
     }),
+    reloadApp: jest.fn(async () => {}),
     server,
     sessionTokenStorage: createFakeSessionTokenStorage(storage),
     storage,

@@ -21,15 +21,18 @@ const accountApi = serverApi.injectEndpoints({
     }),
     createEmailSession: build.mutation<Session, EmailSessionRequest>({
       query: (data) => ({ method: 'POST', url: '/auth/email/session', data }),
+      extraOptions: { requiredField: 'serverTime' },
     }),
     createOidcSession: build.mutation<Session, OidcSessionRequest>({
       query: (data) => ({ method: 'POST', url: '/auth/oidc/session', data }),
+      extraOptions: { requiredField: 'serverTime' },
     }),
     deleteSession: build.mutation<null, void>({
       query: () => ({ method: 'DELETE', url: '/auth/session' }),
     }),
     deleteAccount: build.mutation<null, void>({
       query: () => ({ method: 'DELETE', url: '/account' }),
+      extraOptions: { endsSession: true },
     }),
     exportAccount: build.mutation<AccountExport, void>({
       query: () => ({ url: '/account/export' }),

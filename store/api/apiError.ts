@@ -1,3 +1,5 @@
+import { isPlainObject } from 'es-toolkit';
+
 import type { ErrorCode } from '@/lib/api.gen';
 
 export interface ApiError {
@@ -21,5 +23,7 @@ export function isApiError(value: unknown): value is ApiError {
 
 /** For background work: the state still holds what failed, so a later run retries it. */
 export function ignoreApiError(error: unknown): void {
-  if (!isApiError(error)) throw error;
+  // Sign-out resets RTK Query, which aborts the requests in flight.
+  const isAborted = isPlainObject(error) && error.name === 'AbortError';
+  if (!isApiError(error) && !isAborted) throw error;
 }

@@ -23,6 +23,7 @@ const catalogApi = serverApi.injectEndpoints({
     }),
     lookUpCatalog: build.mutation<LookupResult, LookupRequest>({
       query: (data) => ({ method: 'POST', url: '/catalog/lookup', data }),
+      extraOptions: { requiredField: 'revision' },
     }),
   }),
 });

@@ -1,12 +1,11 @@
-import { attempt, isPlainObject, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import type { KeyValueStorage } from '@/services/appServices';
 
-import type { RootState } from '../rootReducer';
+import { rootReducer, type RootState, stateRestored } from '../rootReducer';
 import { readText, removeText, writeTexts } from './chunkedStorage';
-
-/** Stored with each slice. A change to a slice's shape raises it and adds a migration to parseSlice. */
-const FORMAT_VERSION = 1;
+import { parseSlice, serializeSlice } from './sliceFormat';
+import type { CorruptValue } from '../slices/recoverySlice';
 
 const USER_SLICE_NAMES = [
   'appearance',
@@ -15,6 +14,7 @@ const USER_SLICE_NAMES = [
   'notifications',
   'preferences',
   'queue',
+  'recovery',
   'session',
 ] as const;
 export const PERSISTED_SLICE_NAMES = [...USER_SLICE_NAMES, 'catalog'] as const;
@@ -23,26 +23,34 @@ type SliceName = (typeof PERSISTED_SLICE_NAMES)[number];
 type PersistedState = Pick<RootState, SliceName>;
 
 export interface StateStorage {
-  /** Omits absent and corrupt slices. Rejects when user data cannot be read, so that nothing overwrites it. */
-  readState(): Promise<Partial<PersistedState>>;
+  /** `state` omits absent and corrupt slices. Rejects when user data cannot be read, so that nothing overwrites it. */
+  readState(): Promise<{ state: Partial<PersistedState>; corruptValues: CorruptValue[] }>;
   /** Writes the slices that changed since their last successful write. Rejects when user data was not saved. */
   writeState(state: PersistedState): Promise<void>;
 }
 
 export function createStateStorage(storage: KeyValueStorage): StateStorage {
+  const initialState = rootReducer(undefined, stateRestored({}));
   const storedState: Partial<PersistedState> = {};
 
-  async function readSlice(name: SliceName) {
-    const slice = parseSlice(await readText(storage, name));
-    if (slice) Object.assign(storedState, { [name]: slice });
+  async function readSlice(sliceName: SliceName) {
+    const text = await readText(storage, sliceName);
+    const slice = parseSlice(text, initialState[sliceName]);
+    if (slice) Object.assign(storedState, { [sliceName]: slice });
+    return { sliceName, text };
+  }
+
+  // Without its owner, a member's data would pass as a guest's and merge into the next account.
+  function omitMemberData() {
+    const { follows, queue } = storedState;
+    if (follows?.cursor !== undefined) delete storedState.follows;
+    if (queue && Object.values(queue).flat().length > 0) delete storedState.queue;
   }
 
   async function writeChangedSlices(state: PersistedState, names: readonly SliceName[]) {
     const changedNames = names.filter((name) => state[name] !== storedState[name]);
     if (changedNames.length === 0) return;
-    const texts = changedNames.map(
-      (name) => [name, JSON.stringify({ version: FORMAT_VERSION, state: state[name] })] as const,
-    );
+    const texts = changedNames.map((name) => [name, serializeSlice(state[name])] as const);
     await writeTexts(storage, Object.fromEntries(texts));
     Object.assign(storedState, pick(state, changedNames));
   }
@@ -55,11 +63,13 @@ export function createStateStorage(storage: KeyValueStorage): StateStorage {
 
   return {
     async readState() {
-      await Promise.all([
-        ...USER_SLICE_NAMES.map(readSlice),
+      const [values] = await Promise.all([
+        Promise.all(USER_SLICE_NAMES.map(readSlice)),
         readSlice('catalog').catch(discardCatalog),
       ]);
-      return { ...storedState };
+      if (!storedState.session) omitMemberData();
+      const corruptValues = values.filter(({ sliceName, text }) => text && !storedState[sliceName]);
+      return { state: { ...storedState }, corruptValues };
     },
 
     async writeState(state) {
@@ -72,9 +82,4 @@ export function createStateStorage(storage: KeyValueStorage): StateStorage {
       }
     },
   };
-}
-
-function parseSlice(text: string): object | undefined {
-  const [, stored] = attempt((): unknown => JSON.parse(text));
-  return isPlainObject(stored) && isPlainObject(stored.state) ? stored.state : undefined;
 }

@@ -37,7 +37,8 @@ export const catalogSlice = createSlice({
       const { items, people, ids, region, revision } = payload;
       for (const item of items) state.itemsById[item.id] = item;
       for (const person of people) state.peopleById[person.id] = person;
-      for (const id of ids) {
+      // A person's works are stamped too, because they replace what was cached for another region.
+      for (const id of [...ids, ...items.map((item) => item.id)]) {
         const version = state.versionsById[id];
         if (version?.region !== region || version.revision !== revision)
           state.versionsById[id] = { region, revision };

@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { CalendarDate } from '@/lib/api.gen';
 import { getLocalDate } from '@/lib/dates';
-import { getDeviceTimeZone } from '@/services/deviceLocale';
 import type { NotificationPermission } from '@/services/pushGateway';
 
 import { followChangeRejected, type RejectionCause } from './queueSlice';
@@ -21,14 +20,11 @@ interface DeviceState {
   lastRejection: { cause: RejectionCause } | null;
 }
 
-function readClock() {
-  return { today: getLocalDate(Date.now()), timeZone: getDeviceTimeZone() };
-}
-
 export const deviceSlice = createSlice({
   name: 'device',
   initialState: (): DeviceState => ({
-    ...readClock(),
+    today: getLocalDate(Date.now()),
+    timeZone: 'UTC',
     launchStatus: 'loading',
     isOffline: false,
     hasStorageError: false,
@@ -39,11 +35,8 @@ export const deviceSlice = createSlice({
     launchStatusChanged(state, { payload }: PayloadAction<DeviceState['launchStatus']>) {
       state.launchStatus = payload;
     },
-    clockRead: {
-      prepare: () => ({ payload: readClock() }),
-      reducer(state, { payload }: PayloadAction<ReturnType<typeof readClock>>) {
-        Object.assign(state, payload);
-      },
+    clockRead(state, { payload }: PayloadAction<Pick<DeviceState, 'today' | 'timeZone'>>) {
+      Object.assign(state, payload);
     },
     connectivityChanged(state, { payload }: PayloadAction<{ isOffline: boolean }>) {
       state.isOffline = payload.isOffline;

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import { MEDIA_TYPES } from '@/constants/media';
 import type { Preferences } from '@/lib/api.gen';
-import { getDeviceRegion } from '@/services/deviceLocale';
+import { DEFAULT_REGION } from '@/lib/regions';
 
 import { changesReceived, sessionStarted } from '../actions';
 
@@ -12,23 +12,26 @@ interface PreferencesState {
   isUnsent: boolean;
 }
 
-function createInitialState(): PreferencesState {
+export function buildDefaultPreferences(region: string): Preferences {
   return {
-    values: {
-      region: getDeviceRegion(),
-      feedTypes: [...MEDIA_TYPES],
-      notifyTypes: [...MEDIA_TYPES],
-      notifyHourLocal: 9,
-      updatedAt: new Date(0).toISOString(),
-    },
-    isUnsent: false,
+    region,
+    feedTypes: [...MEDIA_TYPES],
+    notifyTypes: [...MEDIA_TYPES],
+    notifyHourLocal: 9,
+    updatedAt: new Date(0).toISOString(),
   };
+}
+
+function buildInitialState(region: string): PreferencesState {
+  return { values: buildDefaultPreferences(region), isUnsent: false };
 }
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: createInitialState,
+  initialState: buildInitialState(DEFAULT_REGION),
   reducers: {
+    preferencesReset: (_, { payload }: PayloadAction<{ region: string }>) =>
+      buildInitialState(payload.region),
     preferencesChanged: (_, { payload }: PayloadAction<Preferences>) => ({
       values: payload,
       isUnsent: true,
@@ -55,5 +58,5 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { preferencesChanged, preferencesSent } = preferencesSlice.actions;
+export const { preferencesReset, preferencesChanged, preferencesSent } = preferencesSlice.actions;
 export const { selectPreferences, selectRegion, selectFeedTypes } = preferencesSlice.selectors;

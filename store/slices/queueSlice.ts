@@ -36,10 +36,13 @@ export const queueSlice = createSlice({
       { payload }: PayloadAction<{ cause: RejectionCause; isNewFollow: boolean }>,
     ) {
       const change = state.changes.shift();
-      const isSuperseded = state.changes.some(({ targetId }) => targetId === change?.targetId);
-      if (change && payload.cause === 'limit' && payload.isNewFollow && !isSuperseded) {
-        state.rejectedFollows.push(change);
-      }
+      if (!change || payload.cause !== 'limit' || !payload.isNewFollow) return;
+
+      removeRejectedFollow(state, change.targetId);
+      const isUnfollowedLater = state.changes.some(
+        ({ targetId, deletedAt }) => targetId === change.targetId && deletedAt,
+      );
+      if (!isUnfollowedLater) state.rejectedFollows.push(change);
     },
     /** The first queued change deletes a follow that the server never stored. */
     followChangeSkipped(state) {

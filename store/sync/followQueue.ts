@@ -24,7 +24,6 @@ const rejectionCauses: Partial<Record<ApiError['code'], RejectionCause>> = {
   premium_required: 'premium',
   invalid_category: 'invalid',
   invalid_request: 'invalid',
-  not_found: 'invalid',
   unknown_target: 'invalid',
 };
 
@@ -77,7 +76,7 @@ export function retryRejectedFollows(): AppThunk<void> {
   };
 }
 
-/** Resolves to the stored follow, or to undefined when `change` deletes a follow that has no `followId`. */
+/** Resolves to the stored follow, or to undefined when `change` deletes a follow that the server does not have. */
 function sendChange(
   change: Follow,
   followId: string | undefined,
@@ -87,10 +86,14 @@ function sendChange(
     if (!change.deletedAt)
       return dispatch(saveFollow.initiate(buildFollowInput(change), UNTRACKED)).unwrap();
     if (!followId) return undefined;
-    return dispatch(
-      deleteFollow.initiate({ id: followId, updatedAt: change.updatedAt }, UNTRACKED),
-    ).unwrap();
+    return dispatch(deleteFollow.initiate({ id: followId, updatedAt: change.updatedAt }, UNTRACKED))
+      .unwrap()
+      .catch(ignoreNotFound);
   };
+}
+
+function ignoreNotFound(error: unknown): undefined {
+  if (!isApiError(error) || error.code !== 'not_found') throw error;
 }
 
 function buildFollowInput(follow: Follow): FollowInput {

@@ -6,8 +6,9 @@ import {
 
 import { UNTRACKED } from '../api/serverApi';
 import { syncEndpoints } from '../api/syncEndpoints';
-import { clockRead, selectIsOffline } from '../slices/deviceSlice';
+import { selectIsOffline } from '../slices/deviceSlice';
 import { selectIsSignedIn } from '../slices/sessionSlice';
+import { readClock } from '../thunks/clock';
 import type { AppThunk } from '../types';
 import { loadMissingEntries, refreshCatalog } from './catalogSync';
 import { syncAccount } from './syncAccount';
@@ -47,7 +48,7 @@ export function startPolling(): AppThunk<() => void> {
     }
 
     runPollCycle();
-    const clockTimer = setInterval(() => dispatch(clockRead()), CLOCK_INTERVAL_MS);
+    const clockTimer = setInterval(() => dispatch(readClock()), CLOCK_INTERVAL_MS);
     return () => {
       isStopped = true;
       clearTimeout(pollTimer);

@@ -15,7 +15,9 @@ export function shareDataExport(): AppThunk {
     const data = selectIsSignedIn(getState())
       ? await dispatch(accountEndpoints.exportAccount.initiate(undefined, UNTRACKED)).unwrap()
       : buildLocalExport(getState());
-    await services.systemUi.shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(data, null, 2));
+    const { corruptValues } = getState().recovery;
+    const content = { ...data, ...(corruptValues.length > 0 && { corruptValues }) };
+    await services.systemUi.shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(content, null, 2));
   };
 }
 

@@ -1,14 +1,19 @@
-import { clockRead, notificationPermissionRead, selectLaunchStatus } from '../slices/deviceSlice';
+import {
+  notificationPermissionRead,
+  selectHasStorageError,
+  selectLaunchStatus,
+} from '../slices/deviceSlice';
 import { loadMissingEntries } from '../sync/catalogSync';
 import { refreshAllData } from '../sync/polling';
 import type { AppThunk } from '../types';
+import { readClock } from './clock';
 import { reconcileLocalNotifications } from './notifications';
 import { restoreState, saveState } from './storage';
 
 /** Picks up what can change while the app is away: the date, time zone, permission and free storage. */
 export function refreshDeviceState(): AppThunk {
   return async (dispatch, _, { services }) => {
-    dispatch(clockRead());
+    dispatch(readClock());
     dispatch(notificationPermissionRead(await services.pushGateway.getPermission()));
     await dispatch(reconcileLocalNotifications());
     await dispatch(saveState());
@@ -23,5 +28,13 @@ export function refreshInBackground(): AppThunk {
     await dispatch(refreshAllData());
     await dispatch(loadMissingEntries());
     await dispatch(refreshDeviceState());
+  };
+}
+
+/** On Hermes, Date keeps the time zone of the launch until the engine restarts. */
+export function reloadInNewTimeZone(): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    await dispatch(saveState());
+    if (!selectHasStorageError(getState())) await services.reloadApp();
   };
 }

@@ -34,9 +34,10 @@ export function requestPermissionAfterFirstFollow(): AppThunk {
 
 /** Makes the operating system's pending notifications match the state. With remote push there are none. */
 export function reconcileLocalNotifications(): AppThunk {
-  return (dispatch, getState, { services: { notificationScheduler: scheduler }, runInSeries }) =>
+  return (dispatch, getState, { services, runInSeries, scheduledReleaseIds }) =>
     runInSeries('reconcileLocalNotifications', async () => {
-      const scheduledIds = await scheduler.listScheduledIds();
+      const scheduler = services.notificationScheduler;
+      const pendingIds = await scheduler.listScheduledIds();
       const state = getState();
       const permission = selectNotificationPermission(state);
       if (permission === null) return;
@@ -58,13 +59,17 @@ export function reconcileLocalNotifications(): AppThunk {
       );
       const nextLog = keyBy([...dueEntries, ...schedule], (notification) => notification.releaseId);
 
-      for (const releaseId of scheduledIds) {
+      for (const releaseId of pendingIds) {
         if (!nextLog[releaseId]) await scheduler.cancelNotification(releaseId);
       }
       for (const notification of schedule) {
         const { releaseId } = notification;
-        const isCurrent = scheduledIds.includes(releaseId) && isEqual(log[releaseId], notification);
+        const isCurrent =
+          pendingIds.includes(releaseId) &&
+          scheduledReleaseIds.has(releaseId) &&
+          isEqual(log[releaseId], notification);
         if (!isCurrent) await scheduler.scheduleNotification(notification);
+        scheduledReleaseIds.add(releaseId);
       }
       // A sign-out in the meantime has cleared the log and started another run.
       if (getState().notifications.log === log) dispatch(notificationLogChanged(nextLog));

@@ -1,12 +1,19 @@
 import type { EmailSessionRequest, OidcSessionRequest, Session } from '@/lib/api.gen';
+import { getDeviceRegion } from '@/services/deviceLocale';
 
 import { localDataCleared, sessionStarted } from '../actions';
 import { accountEndpoints } from '../api/accountEndpoints';
 import { serverApi, UNTRACKED } from '../api/serverApi';
 import { colorSchemeChosen } from '../slices/appearanceSlice';
-import { preferencesSlice, selectPreferences } from '../slices/preferencesSlice';
+import { selectHasStorageError } from '../slices/deviceSlice';
+import {
+  buildDefaultPreferences,
+  preferencesReset,
+  selectPreferences,
+} from '../slices/preferencesSlice';
 import { clockOffsetMeasured, selectIsSignedIn, selectUser } from '../slices/sessionSlice';
 import type { AppThunk, RootState } from '../types';
+import { saveState } from './storage';
 
 // These thunks reject with an ApiError, which the calling screen shows.
 
@@ -51,7 +58,7 @@ export function deleteAllData(): AppThunk {
 
 /** A new account takes a guest's preferences, but not those of a user whose session expired. */
 function getNewAccountPreferences(state: RootState) {
-  return selectUser(state) ? preferencesSlice.getInitialState().values : selectPreferences(state);
+  return selectUser(state) ? buildDefaultPreferences(getDeviceRegion()) : selectPreferences(state);
 }
 
 function startSession({ token, user, serverTime }: Session): AppThunk {
@@ -61,7 +68,11 @@ function startSession({ token, user, serverTime }: Session): AppThunk {
     const isResumed = previousUser?.id === user.id;
     if (previousUser && !isResumed) await dispatch(clearLocalData());
 
-    await services.sessionTokenStorage.writeToken(token);
+    // After a failed write, the storage can still hold another user's queue, which the next
+    // launch would replay with this token.
+    await dispatch(saveState());
+    if (selectHasStorageError(getState())) await services.sessionTokenStorage.deleteToken();
+    else await services.sessionTokenStorage.writeToken(token);
     services.server.sessionToken = token;
 
     // A follow with an id came from an account, and is never merged into another.
@@ -77,7 +88,9 @@ function clearLocalData(): AppThunk {
   return async (dispatch, _, { services }) => {
     services.server.sessionToken = null;
     dispatch(localDataCleared());
+    dispatch(preferencesReset({ region: getDeviceRegion() }));
     dispatch(serverApi.util.resetApiState());
+    await dispatch(saveState());
     await services.sessionTokenStorage.deleteToken();
   };
 }
