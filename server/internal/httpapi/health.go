@@ -6,13 +6,12 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/openapi"
 )
 
 func (h *handler) GetHealth(c *gin.Context) {
 	if err := h.PingDatabase(c.Request.Context()); err != nil {
-		writeError(c, errors.Join(apperror.New(apperror.ServiceUnavailable, "the database is unreachable"), err))
+		writeError(c, errors.Join(errDatabaseUnavailable, err))
 		return
 	}
 	c.JSON(http.StatusOK, openapi.Health{Status: "ok"})

@@ -8,11 +8,14 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"dueout.app/server/internal/apperror"
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/openapi"
 )
 
 // statusClientClosedRequest is the conventional log status for a request that its client abandoned.
 const statusClientClosedRequest = 499
+
+var errDatabaseUnavailable = apperror.New(apperror.ServiceUnavailable, "the database is unreachable")
 
 // writeError ends the request with err. Only the text of an apperror.Error reaches the client.
 func writeError(c *gin.Context, err error) {
@@ -34,6 +37,9 @@ func getPublicError(err error) *apperror.Error {
 	}
 	if errors.Is(err, context.DeadlineExceeded) {
 		return apperror.New(apperror.ServiceUnavailable, "the request timed out")
+	}
+	if database.IsUnavailable(err) {
+		return errDatabaseUnavailable
 	}
 	return apperror.New(apperror.InternalError, "internal server error")
 }

@@ -9,7 +9,7 @@ import (
 	"dueout.app/server/dev/serverprocess"
 )
 
-func TestDatabaseOutageFailsWritesWithoutRevealingCause(t *testing.T) {
+func TestDatabaseOutageIsServiceUnavailableWithoutDriverErrorText(t *testing.T) {
 	proxy := startDatabaseProxy(t)
 	load := startWriteLoad(t, startServer(t, proxy.databaseURL.String()))
 
@@ -18,8 +18,8 @@ func TestDatabaseOutageFailsWritesWithoutRevealingCause(t *testing.T) {
 	for _, err := range load.waitForFailures() {
 		var response *serverprocess.StatusError
 		require.ErrorAs(t, err, &response)
-		require.Equal(t, http.StatusInternalServerError, response.StatusCode)
-		require.JSONEq(t, `{"code":"internal_error","message":"internal server error"}`, response.Body)
+		require.Equal(t, http.StatusServiceUnavailable, response.StatusCode)
+		require.JSONEq(t, `{"code":"service_unavailable","message":"the database is unreachable"}`, response.Body)
 	}
 }
 
