@@ -12,6 +12,9 @@ import (
 	"dueout.app/server/internal/model"
 )
 
+// errNoRecords usually means that the command which produced the input failed.
+var errNoRecords = errors.New("the catalog file has no records: expected one JSON object per line")
+
 func newImportCatalogCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "import-catalog FILE",
@@ -42,6 +45,9 @@ func importCatalog(command *cobra.Command, arguments []string) error {
 		},
 	})
 	err = errors.Join(err, input.Close())
+	if err == nil && summary == (catalog.ImportSummary{}) {
+		return errNoRecords
+	}
 	if err == nil || errors.Is(err, catalog.ErrInvalidLines) {
 		fmt.Fprintf(command.OutOrStdout(), "Added: %d. Updated: %d. Unchanged: %d. Duplicate ids: %d. Invalid lines: %d.\n",
 			summary.AddedCount, summary.UpdatedCount, summary.UnchangedCount, summary.DuplicateCount, summary.InvalidCount)

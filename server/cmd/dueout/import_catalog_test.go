@@ -46,6 +46,14 @@ func TestImportCatalogImportsValidLinesOfStandardInputAndThenFails(t *testing.T)
 	require.Equal(t, "Added: 1. Updated: 0. Unchanged: 0. Duplicate ids: 0. Invalid lines: 1.\n", result.stdout)
 }
 
+func TestImportCatalogFailsOnInputWithoutRecords(t *testing.T) {
+	for _, input := range []string{"", "\ufeff\r\n\n"} {
+		result := runCommand(t, strings.NewReader(input), "import-catalog", "-")
+
+		require.ErrorIs(t, result.err, errNoRecords)
+	}
+}
+
 func TestImportCatalogFailsOnMissingFile(t *testing.T) {
 	result := runCommand(t, nil, "import-catalog", filepath.Join(t.TempDir(), "absent.jsonl"))
 
