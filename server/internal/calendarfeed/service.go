@@ -2,6 +2,7 @@
 package calendarfeed
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
@@ -16,7 +17,12 @@ import (
 	"dueout.app/server/internal/release"
 )
 
-const historyDayCount = 90
+const (
+	historyDayCount = 90
+	// fallbackTimeZone is UTC-12, where a person follow has its earliest date. For a user with an
+	// unknown zone, the feed therefore omits no release that the app shows.
+	fallbackTimeZone = "Etc/GMT+12"
+)
 
 // Service manages subscription URLs and renders calendars.
 type Service struct {
@@ -69,6 +75,7 @@ func (s *Service) RenderCalendar(ctx context.Context, secret string) (string, er
 		return "", fmt.Errorf("find calendar feed: %w", err)
 	}
 
+	user.TimeZone = cmp.Or(user.TimeZone, fallbackTimeZone)
 	today := model.NewDate(s.now().In(release.GetLocation(user.TimeZone)))
 	groupsByUserID, err := release.NewLoader(today.AddDays(-historyDayCount), model.MaxDate).LoadGroups(db, user)
 	if err != nil {

@@ -102,6 +102,19 @@ func TestCalendarUsesDateOfUsersRegion(t *testing.T) {
 	require.Equal(t, []string{"20270326"}, f.listEventValues(ics.ComponentPropertyDtStart))
 }
 
+func TestCalendarDatesPersonFollowInStoredZoneOrElseInEarliestZone(t *testing.T) {
+	for timeZone, expectedEventCount := range map[string]int{"Pacific/Honolulu": 1, "Europe/London": 0, "": 1} {
+		t.Run(timeZone, func(t *testing.T) {
+			musician := catalogtest.BuildPerson("person:1", "Marlo Vey", model.RoleMusician)
+			f := newFixture(t, catalogtest.BuildAlbum("album:1", "Small Hours", "2027-01-07", musician))
+			require.NoError(t, f.db.Exec("UPDATE follows SET target_kind = 'person', target_id = ?, created_at = '2027-01-08 09:00'", musician.ID).Error)
+			require.NoError(t, f.db.Exec("UPDATE preferences SET time_zone = ?", timeZone).Error)
+
+			require.Len(t, f.listEventValues(ics.ComponentPropertySummary), expectedEventCount)
+		})
+	}
+}
+
 func TestCalendarStarts90DaysBack(t *testing.T) {
 	f := newFixture(t, releasetest.BuildMovie(
 		catalogfile.Release{Kind: model.ReleaseKindTheatrical, Date: "2026-10-09"},
