@@ -8,3 +8,10 @@ func UseSmallBuckets(t *testing.T) {
 	bucketStartRanks = []int{0, 5, 30}
 	t.Cleanup(func() { bucketStartRanks = original })
 }
+
+// SetMaxScannedTermCount lets a small catalog reach the scan limit.
+func SetMaxScannedTermCount(t *testing.T, termCount int) {
+	original := maxScannedTermCount
+	maxScannedTermCount = termCount
+	t.Cleanup(func() { maxScannedTermCount = original })
+}

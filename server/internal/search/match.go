@@ -18,26 +18,46 @@ const (
 	tierWordPrefixes
 )
 
+// maxScannedTermCount bounds the rows of one bucket that a query of several words reads. Without it,
+// common prefixes that no title combines, such as "s t c b", read a large part of the index.
+var maxScannedTermCount = 20_000
+
 type match struct {
 	Tier    matchTier
 	Score   int64
 	EntryID string
 }
 
+// termFilter selects the rows of search_terms for one tier.
+type termFilter struct {
+	termCondition clause.Expr
+	// wordConditions apply to the other words of the query.
+	wordConditions []clause.Expr
+}
+
+func (f termFilter) buildRowSource(bucket int, kinds []Kind) clause.Expr {
+	terms := gorm.Expr("search_terms WHERE bucket = ? AND kind IN ? AND ?", bucket, kinds, f.termCondition)
+	if len(f.wordConditions) == 0 {
+		return terms
+	}
+	return gorm.Expr("(SELECT score, entry_id, ? AS has_all_words FROM ? LIMIT ?) AS scanned_terms WHERE has_all_words",
+		joinExpressions(f.wordConditions, " AND "), terms, maxScannedTermCount)
+}
+
 // findMatchIDs reads one bucket per statement, and stops reading a tier once the
 // lower scores of the remaining buckets cannot enter the result.
 func findMatchIDs(db *gorm.DB, query string, kinds []Kind) ([]string, error) {
-	conditions, err := buildTierConditions(db, query)
+	filters, err := buildTierFilters(db, query)
 	if err != nil {
 		return nil, fmt.Errorf("read the search vocabulary: %w", err)
 	}
 	var matches []match
 	for bucket := range bucketStartRanks {
 		var selects []clause.Expr
-		for tier, condition := range conditions {
+		for tier, filter := range filters {
 			if len(rankMatches(matches, matchTier(tier))) < MaxResultCount {
-				selects = append(selects, gorm.Expr(`(SELECT DISTINCT ? AS tier, score, entry_id FROM search_terms
-					WHERE bucket = ? AND kind IN ? AND ? ORDER BY score DESC, entry_id LIMIT ?)`, tier, bucket, kinds, condition, MaxResultCount))
+				selects = append(selects, gorm.Expr("(SELECT DISTINCT ? AS tier, score, entry_id FROM ? ORDER BY score DESC, entry_id LIMIT ?)",
+					tier, filter.buildRowSource(bucket, kinds), MaxResultCount))
 			}
 		}
 		if len(selects) == 0 {
@@ -52,32 +72,33 @@ func findMatchIDs(db *gorm.DB, query string, kinds []Kind) ([]string, error) {
 	return rankMatches(matches, tierWordPrefixes), nil
 }
 
-// buildTierConditions returns the conditions on search_terms for query, indexed by matchTier.
-func buildTierConditions(db *gorm.DB, query string) ([]clause.Expr, error) {
+// buildTierFilters returns the filters for query, indexed by matchTier.
+func buildTierFilters(db *gorm.DB, query string) ([]termFilter, error) {
 	titleTerm := listTitleTerms(query)[0]
 	if titleTerm == titleTermMarker {
 		return nil, nil
 	}
-	conditions := []clause.Expr{
-		tierEqualTitle:  gorm.Expr("term = ?", titleTerm),
-		tierTitlePrefix: buildPrefixCondition("term", titleTerm),
+	filters := []termFilter{
+		tierEqualTitle:  {termCondition: gorm.Expr("term = ?", titleTerm)},
+		tierTitlePrefix: {termCondition: buildPrefixCondition("term", titleTerm)},
 	}
 	words := listQueryWords(query)
-	if len(words) == 0 {
-		return conditions, nil
+	// Single Latin letters start a word of most titles, so alone they match only the start of a title.
+	if !slices.ContainsFunc(words, func(word string) bool { return len(word) > 1 }) {
+		return filters, nil
 	}
 
 	rarestWord, err := findRarestPrefix(db, words)
 	if err != nil {
 		return nil, err
 	}
-	wordConditions := []clause.Expr{buildPrefixCondition("term", rarestWord)}
+	wordFilter := termFilter{termCondition: buildPrefixCondition("term", rarestWord)}
 	for _, word := range words {
 		if word != rarestWord {
-			wordConditions = append(wordConditions, gorm.Expr("INSTR(words, ?)", joinWords([]string{word})))
+			wordFilter.wordConditions = append(wordFilter.wordConditions, gorm.Expr("INSTR(words, ?)", joinWords([]string{word})))
 		}
 	}
-	return append(conditions, joinExpressions(wordConditions, " AND ")), nil
+	return append(filters, wordFilter), nil
 }
 
 // rankMatches returns the distinct ids of the best matches up to maxTier. It sorts matches in place.

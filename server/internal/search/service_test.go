@@ -1,6 +1,7 @@
 package search_test
 
 import (
+	"fmt"
 	"strings"
 	"testing"
 
@@ -125,4 +126,28 @@ func TestFindIDsFindsTitlesThatNormalizationLengthens(t *testing.T) {
 
 		require.Equal(t, []string{"film:1"}, findIDs(t, db, string([]rune(title)[:200]), ""))
 	}
+}
+
+func TestFindIDsBoundsScanForSeveralCommonWords(t *testing.T) {
+	search.SetMaxScannedTermCount(t, 2)
+	db := openCatalog(t, buildMovie("Red Star 1", 0), buildMovie("Red Star 2", 0), buildMovie("Red Star 3", 0))
+
+	require.Len(t, findIDs(t, db, "star red", ""), 2)
+}
+
+func TestFindIDsScansRareWordInsteadOfPrefixOfManyWords(t *testing.T) {
+	search.SetMaxScannedTermCount(t, 700)
+	records := []catalogfile.Record{buildMovie("Jz Smith", 0)}
+	for index := range 600 {
+		records = append(records, buildMovie(fmt.Sprintf("Ja%d Jb%d", index, index), 0), buildMovie(fmt.Sprintf("%d Smith", index), 0))
+	}
+	db := openCatalog(t, records...)
+
+	require.Equal(t, []string{"Jz Smith"}, findIDs(t, db, "smith j", ""))
+}
+
+func TestFindIDsMatchesSingleLettersOnlyAtStartOfTitle(t *testing.T) {
+	db := openCatalog(t, buildMovie("E.T. the Extra-Terrestrial", 0), buildMovie("The End", 50))
+
+	require.Equal(t, []string{"E.T. the Extra-Terrestrial"}, findIDs(t, db, "e t", ""))
 }

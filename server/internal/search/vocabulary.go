@@ -11,7 +11,7 @@ import (
 
 const (
 	maxCountedPrefixCount = 6
-	// The count of a prefix of more words is a lower bound, which suffices to show that it is common.
+	// A prefix of this many words is common: it counts as at least maxScannedTermCount entries.
 	maxCountedWordCount = 500
 
 	minCorrectedWordLength = 4
@@ -27,12 +27,12 @@ func countPrefixEntries(db *gorm.DB, prefixes []string) ([]searchWord, error) {
 	prefixes = slices.Compact(slices.SortedFunc(slices.Values(prefixes), compareByDescendingLength))
 	var selects []clause.Expr
 	for _, prefix := range prefixes[:min(len(prefixes), maxCountedPrefixCount)] {
-		selects = append(selects, gorm.Expr(`SELECT ? AS word, COALESCE(SUM(entry_count), 0) AS entry_count
+		selects = append(selects, gorm.Expr(`SELECT ? AS word, GREATEST(COALESCE(SUM(entry_count), 0), IF(COUNT(*) = ?, ?, 0)) AS entry_count
 			FROM (SELECT entry_count FROM search_words WHERE ? LIMIT ?) AS counted_words`,
-			prefix, buildPrefixCondition("word", prefix), maxCountedWordCount))
+			prefix, maxCountedWordCount, maxScannedTermCount, buildPrefixCondition("word", prefix), maxCountedWordCount))
 	}
 	var counts []searchWord
-	err := db.Raw("? ORDER BY entry_count, word", joinExpressions(selects, " UNION ALL ")).Scan(&counts).Error
+	err := db.Raw("? ORDER BY entry_count, LENGTH(word) DESC, word", joinExpressions(selects, " UNION ALL ")).Scan(&counts).Error
 	return counts, err
 }
 
