@@ -6,14 +6,13 @@ import (
 
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
 // DeleteAccount deletes every row of the user. Foreign keys cascade to all tables
 // except email_codes, whose rows can precede the account.
 func (s *Service) DeleteAccount(ctx context.Context, userID string) error {
-	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := LockUser(tx, userID)
 		if err != nil {
 			return err

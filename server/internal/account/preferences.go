@@ -5,7 +5,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -13,7 +12,7 @@ import (
 // It returns the stored preferences.
 func (s *Service) SavePreferences(ctx context.Context, userID string, requested model.Preferences) (model.Preferences, error) {
 	var stored model.Preferences
-	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if _, err := LockUser(tx, userID); err != nil {
 			return err
 		}

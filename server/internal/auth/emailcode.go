@@ -113,9 +113,7 @@ func (s *Service) insertInactiveCode(ctx context.Context, email, code string) (i
 
 // activateCode makes the code at quotaIndex the only active one of email.
 func (s *Service) activateCode(ctx context.Context, email string, quotaIndex int) error {
-	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		return tx.Exec("UPDATE email_codes SET is_active = (quota_index = ?) WHERE email = ?", quotaIndex, email).Error
-	})
+	err := s.db.WithContext(ctx).Exec("UPDATE email_codes SET is_active = (quota_index = ?) WHERE email = ?", quotaIndex, email).Error
 	if err != nil {
 		return fmt.Errorf("activate email code: %w", err)
 	}
@@ -126,7 +124,7 @@ func (s *Service) activateCode(ctx context.Context, email string, quotaIndex int
 func (s *Service) consumeEmailCode(ctx context.Context, email, code string) error {
 	isMatch := false
 	// The row lock serializes concurrent attempts. A mismatch commits too, or it would not be counted.
-	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var row model.EmailCode
 		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
 			Where("email = ? AND is_active AND attempt_count < ?", email, maxCodeAttempts).

@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/apperror"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -55,7 +54,7 @@ func findIdentityUser(db *gorm.DB, code model.AuthorizationCode) (model.User, er
 }
 
 func (s *Service) createIdentityUser(ctx context.Context, code model.AuthorizationCode, preferences *model.Preferences) (model.User, error) {
-	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user := model.User{ID: uuid.NewString()}
 		if err := s.insertUser(tx, user, preferences); err != nil {
 			return err

@@ -6,8 +6,6 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"dueout.app/server/internal/database"
 )
 
 // insertIfAbsent inserts row unless one of its unique keys exists. It waits for a concurrent insert of that key.
@@ -19,7 +17,7 @@ func insertIfAbsent(db *gorm.DB, row any) (isInserted bool, err error) {
 // consumeRow deletes and returns the row that matches condition. Of concurrent callers, only one receives it.
 func consumeRow[Row any](ctx context.Context, db *gorm.DB, condition string, arguments ...any) (Row, error) {
 	var row Row
-	err := database.RunTransaction(ctx, db, func(tx *gorm.DB) error {
+	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Where(condition, arguments...).Take(&row).Error
 		if err != nil {
 			return err
@@ -29,12 +27,8 @@ func consumeRow[Row any](ctx context.Context, db *gorm.DB, condition string, arg
 	return row, err
 }
 
-// deleteRows uses a transaction for its isolation level: the default one would lock gaps and block sign-ins.
 func (s *Service) deleteRows(ctx context.Context, rowModel any, condition string, arguments ...any) error {
-	err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		return tx.Where(condition, arguments...).Delete(rowModel).Error
-	})
-	if err != nil {
+	if err := s.db.WithContext(ctx).Where(condition, arguments...).Delete(rowModel).Error; err != nil {
 		return fmt.Errorf("delete %T rows: %w", rowModel, err)
 	}
 	return nil

@@ -19,7 +19,7 @@ func (s *Service) FindOrCreateUser(ctx context.Context, email string, preference
 	}
 	var user model.User
 	err = database.RetryOnDeadlock(func() error {
-		return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			if err := s.insertUser(tx, model.User{ID: uuid.NewString(), Email: &email}, preferences); err != nil {
 				return err
 			}

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/catalogfile"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/search"
 )
@@ -112,7 +111,7 @@ func (r *importRun) saveBatch(ctx context.Context) error {
 		return nil
 	}
 	var changes batchChanges
-	err := database.RunTransaction(ctx, r.service.db, func(tx *gorm.DB) (err error) {
+	err := r.service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		changes, err = saveLines(tx, r.batch, r.service.now())
 		return err
 	})

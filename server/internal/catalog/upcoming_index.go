@@ -5,7 +5,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -44,7 +43,7 @@ func buildUpcomingReleases(item model.MediaItem, releases []model.Release, today
 }
 
 func deleteExpiredUpcomingReleases(ctx context.Context, db *gorm.DB, today model.Date) error {
-	return database.RunTransaction(ctx, db, func(tx *gorm.DB) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockRevision(tx); err != nil {
 			return err
 		}

@@ -106,7 +106,7 @@ func openPool(ctx context.Context, driverConfig *mysql.Config) (*sql.DB, error) 
 	if err != nil {
 		return nil, fmt.Errorf("invalid DATABASE_URL: %w", err)
 	}
-	pool := sql.OpenDB(connector)
+	pool := sql.OpenDB(readCommittedConnector{connector})
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxLifetime(connectionLifetime)

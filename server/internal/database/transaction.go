@@ -2,19 +2,28 @@ package database
 
 import (
 	"context"
-	"database/sql"
+	"database/sql/driver"
 	"errors"
 
 	"github.com/go-sql-driver/mysql"
-	"gorm.io/gorm"
 )
 
 var errDeadlock = &mysql.MySQLError{Number: 1213}
 
-// RunTransaction runs operation at READ COMMITTED. Under REPEATABLE READ, a SELECT before a
-// row lock would make later reads stale, and gap locks would deadlock concurrent inserts.
-func RunTransaction(ctx context.Context, db *gorm.DB, operation func(tx *gorm.DB) error) error {
-	return db.WithContext(ctx).Transaction(operation, &sql.TxOptions{Isolation: sql.LevelReadCommitted})
+// readCommittedConnector sets every connection to READ COMMITTED. Under REPEATABLE READ, a SELECT
+// before a row lock would make later reads stale, and gap locks would deadlock concurrent inserts.
+// A DSN parameter cannot do this, because MySQL and MariaDB name the variable differently.
+type readCommittedConnector struct{ driver.Connector }
+
+func (c readCommittedConnector) Connect(ctx context.Context) (driver.Conn, error) {
+	connection, err := c.Connector.Connect(ctx)
+	if err != nil {
+		return nil, err
+	}
+	if _, err := connection.(driver.ExecerContext).ExecContext(ctx, "SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED", nil); err != nil {
+		return nil, errors.Join(err, connection.Close())
+	}
+	return connection, nil
 }
 
 // RetryOnDeadlock repeats operation, one statement or transaction, while InnoDB rolls it back as a deadlock

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/account"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -26,7 +25,7 @@ type userTransaction struct {
 }
 
 func (s *Service) runUserTransaction(ctx context.Context, userID string, operation func(userTransaction) error) error {
-	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := account.LockUser(tx, userID)
 		if err != nil {
 			return err

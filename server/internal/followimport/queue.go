@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/apperror"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -25,7 +24,7 @@ var errJobNotRunning = apperror.New(apperror.ImportInterrupted, "the import job 
 
 // claimJob marks the oldest pending job as running and returns it.
 func (s *Service) claimJob(ctx context.Context) (job model.ImportJob, isClaimed bool, err error) {
-	err = database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		locking := clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}
 		if err := tx.Clauses(locking).Order("created_at").Take(&job, "status = ?", model.ImportStatusPending).Error; err != nil {
 			return err

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/account"
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/deezer"
 	"dueout.app/server/internal/follow"
 	"dueout.app/server/internal/model"
@@ -64,7 +63,7 @@ func (s *Service) requirePremium(ctx context.Context, userID string) error {
 // runUserTransaction locks the user's row first. Follow writes and account deletion use the
 // same lock order, so operation cannot deadlock with them.
 func (s *Service) runUserTransaction(ctx context.Context, userID string, operation func(tx *gorm.DB) error) error {
-	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if _, err := account.LockUser(tx, userID); err != nil {
 			return err
 		}

@@ -32,7 +32,7 @@ func (s *Service) SaveDeviceToken(ctx context.Context, session model.Session, re
 		return err
 	}
 	return database.RetryOnDeadlock(func() error {
-		return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			return storeRegistration(tx, session, registration, s.now())
 		})
 	})

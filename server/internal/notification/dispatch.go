@@ -8,7 +8,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -47,7 +46,7 @@ func (s *Service) dispatchMessages(ctx context.Context) (Summary, error) {
 func (d *dispatcher) dispatchBatch(ctx context.Context, lastID int64) (hasMore bool, err error) {
 	var deliveries []delivery
 	var expiredCount int
-	err = database.RunTransaction(ctx, d.db, func(tx *gorm.DB) (err error) {
+	err = d.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		deliveries, expiredCount, err = dequeueBatch(tx, lastID, d.now())
 		return err
 	})

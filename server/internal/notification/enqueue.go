@@ -9,7 +9,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -35,7 +34,7 @@ func (s *Service) enqueueDueMessages(ctx context.Context, passTime time.Time) er
 	logger := newDueReleaseLogger(passTime)
 	for {
 		var users []model.Preferences
-		err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			if err := tx.Raw(claimUsersQuery, passTime, userPageSize).Scan(&users).Error; err != nil || len(users) == 0 {
 				return err
 			}

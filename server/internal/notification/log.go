@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/release"
 )
@@ -118,15 +117,14 @@ func excludeLoggedReleases(tx *gorm.DB, dueReleases []dueRelease) ([]dueRelease,
 }
 
 func (s *Service) pruneLog(ctx context.Context, passTime time.Time) error {
-	for deletedCount := int64(pruneBatchSize); deletedCount == pruneBatchSize; {
-		err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-			result := tx.Exec("DELETE FROM notification_logs WHERE sent_at < ? ORDER BY sent_at LIMIT ?", passTime.Add(-logRetention), pruneBatchSize)
-			deletedCount = result.RowsAffected
-			return result.Error
-		})
-		if err != nil {
-			return fmt.Errorf("prune the notification log: %w", err)
+	db := s.db.WithContext(ctx)
+	for {
+		result := db.Exec("DELETE FROM notification_logs WHERE sent_at < ? ORDER BY sent_at LIMIT ?", passTime.Add(-logRetention), pruneBatchSize)
+		if result.Error != nil {
+			return fmt.Errorf("prune the notification log: %w", result.Error)
+		}
+		if result.RowsAffected < pruneBatchSize {
+			return nil
 		}
 	}
-	return nil
 }

@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
 
@@ -37,7 +36,7 @@ type staleEntry struct {
 // bucket. Its work list is in the database, so the next call completes an interrupted one.
 func UpdateIndex(ctx context.Context, db *gorm.DB, reportProgress func(completedCount, totalCount int)) error {
 	db = db.WithContext(ctx)
-	if err := database.RunTransaction(ctx, db, countPersonCredits); err != nil {
+	if err := countPersonCredits(db); err != nil {
 		return fmt.Errorf("count the credits of people: %w", err)
 	}
 	bucket, err := buildBucketExpression(db)
@@ -52,7 +51,7 @@ func UpdateIndex(ctx context.Context, db *gorm.DB, reportProgress func(completed
 	for lastID, completedCount := "", 0; staleCount > 0; {
 		reportProgress(min(completedCount, int(staleCount)), int(staleCount))
 		var entries []staleEntry
-		err := database.RunTransaction(ctx, db, func(tx *gorm.DB) (err error) {
+		err := db.Transaction(func(tx *gorm.DB) (err error) {
 			entries, err = indexBatch(tx, bucket, lastID)
 			return err
 		})
@@ -67,9 +66,9 @@ func UpdateIndex(ctx context.Context, db *gorm.DB, reportProgress func(completed
 	return nil
 }
 
-func countPersonCredits(tx *gorm.DB) error {
+func countPersonCredits(db *gorm.DB) error {
 	creditCount := gorm.Expr("(SELECT COUNT(*) FROM credits WHERE person_id = search_entries.id)")
-	return tx.Model(&Entry{}).Where("kind IN ?", kindsByType[model.EntryTypePerson]).Update("credit_count", creditCount).Error
+	return db.Model(&Entry{}).Where("kind IN ?", kindsByType[model.EntryTypePerson]).Update("credit_count", creditCount).Error
 }
 
 // buildBucketExpression returns SQL for the bucket that a row of search_entries belongs in.
