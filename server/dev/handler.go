@@ -54,9 +54,9 @@ func (h devHandler) setPremiumExpiry(c *gin.Context) {
 	if !bindBody(c, &body) {
 		return
 	}
-	session, err := h.services.Auth.FindSession(c.Request.Context(), strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
+	member, err := h.services.Auth.FindMember(c.Request.Context(), strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 	if err == nil {
-		err = h.services.Accounts.SetPremiumExpiry(c.Request.Context(), session.UserID, body.ExpiresAt)
+		err = h.services.Accounts.SetPremiumExpiry(c.Request.Context(), member.User.ID, body.ExpiresAt)
 	}
 	if err != nil {
 		writeError(c, err)

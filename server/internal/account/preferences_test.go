@@ -39,7 +39,7 @@ func TestSavePreferencesStoresEmptyListAndHourZero(t *testing.T) {
 	actual := f.saveNotifyHour(0, f.clock.Now())
 
 	require.Equal(t, expected, actual)
-	require.Equal(t, expected, f.loadStoredProfile().Preferences)
+	require.Equal(t, expected, f.loadStoredPreferences())
 }
 
 func TestEarlierPreferencesLoseConflict(t *testing.T) {
@@ -49,7 +49,7 @@ func TestEarlierPreferencesLoseConflict(t *testing.T) {
 	actual := f.saveNotifyHour(20, f.clock.Now().Add(-time.Hour))
 
 	require.Equal(t, expected, actual)
-	require.Equal(t, expected, f.loadStoredProfile().Preferences)
+	require.Equal(t, expected, f.loadStoredPreferences())
 }
 
 func TestSavePreferencesClampsFutureUpdatedAt(t *testing.T) {
@@ -66,7 +66,7 @@ func TestUnchangedHourKeepsTimeZoneAndSchedule(t *testing.T) {
 
 	f.saveNotifyHour(9, f.clock.Now())
 
-	actual := f.loadStoredProfile().Preferences
+	actual := f.loadStoredPreferences()
 	require.Equal(t, "Europe/London", actual.TimeZone)
 	require.Equal(t, nextNotifyAt, actual.NextNotifyAt)
 }
@@ -77,7 +77,7 @@ func TestChangedHourMakesScheduledUserDueNow(t *testing.T) {
 
 	f.saveNotifyHour(18, f.clock.Now())
 
-	require.Equal(t, new(f.clock.Now()), f.loadStoredProfile().Preferences.NextNotifyAt)
+	require.Equal(t, new(f.clock.Now()), f.loadStoredPreferences().NextNotifyAt)
 }
 
 func TestChangedHourDoesNotScheduleUserWithoutDeviceToken(t *testing.T) {
@@ -85,5 +85,5 @@ func TestChangedHourDoesNotScheduleUserWithoutDeviceToken(t *testing.T) {
 
 	f.saveNotifyHour(18, f.clock.Now())
 
-	require.Nil(t, f.loadStoredProfile().Preferences.NextNotifyAt)
+	require.Nil(t, f.loadStoredPreferences().NextNotifyAt)
 }

@@ -29,9 +29,9 @@ func newFixture(t *testing.T) *fixture {
 	return &fixture{Service: account.NewService(db, clock.Now), t: t, db: db, clock: clock, userID: testdb.CreateFreeUser(t, db)}
 }
 
-func (f *fixture) loadStoredProfile() account.Profile {
+func (f *fixture) loadStoredPreferences() model.Preferences {
 	f.t.Helper()
-	profile, err := f.LoadProfile(f.t.Context(), model.Session{UserID: f.userID})
-	require.NoError(f.t, err)
-	return profile
+	var preferences model.Preferences
+	require.NoError(f.t, f.db.Take(&preferences, "user_id = ?", f.userID).Error)
+	return preferences
 }

@@ -13,25 +13,6 @@ import (
 	"dueout.app/server/internal/model"
 )
 
-// Profile is the account as one session sees it.
-type Profile struct {
-	User           model.User        `gorm:"embedded"`
-	Preferences    model.Preferences `gorm:"embedded"`
-	HasDeviceToken bool
-}
-
-// LoadProfile reads the session's account in one query, because every sync poll calls it.
-func (s *Service) LoadProfile(ctx context.Context, session model.Session) (Profile, error) {
-	var profile Profile
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT users.*, preferences.*, device_tokens.session_id IS NOT NULL AS has_device_token
-		FROM users
-		JOIN preferences ON preferences.user_id = users.id
-		LEFT JOIN device_tokens ON device_tokens.session_id = ?
-		WHERE users.id = ?`, session.ID, session.UserID).Take(&profile).Error
-	return profile, convertLoadError(err)
-}
-
 // FindUserIDByEmail returns the id of the account that signs in with email.
 func (s *Service) FindUserIDByEmail(ctx context.Context, email string) (string, error) {
 	email, err := auth.NormalizeEmail(email)

@@ -20,6 +20,24 @@ const (
 	sessionExtensionInterval = 24 * time.Hour
 )
 
+// memberQuery includes the account, so that an idle sync poll needs no second query.
+const memberQuery = `
+	SELECT sessions.id AS session_id, sessions.user_id AS session_user_id, sessions.expires_at AS session_expires_at,
+		users.*, preferences.*, device_tokens.session_id IS NOT NULL AS has_device_token
+	FROM sessions
+	JOIN users ON users.id = sessions.user_id
+	JOIN preferences ON preferences.user_id = users.id
+	LEFT JOIN device_tokens ON device_tokens.user_id = users.id AND device_tokens.session_id = sessions.id
+	WHERE sessions.token_hash = ? AND sessions.expires_at > ?`
+
+// Member is a session with its account.
+type Member struct {
+	Session        model.Session     `gorm:"embedded;embeddedPrefix:session_"`
+	User           model.User        `gorm:"embedded"`
+	Preferences    model.Preferences `gorm:"embedded"`
+	HasDeviceToken bool
+}
+
 // SignInResult is a new session token with its account.
 type SignInResult struct {
 	Token       string
@@ -43,23 +61,23 @@ func (s *Service) CreateSession(ctx context.Context, userID string) (string, err
 	return token, nil
 }
 
-// FindSession returns the unexpired session of token and extends its lifetime.
-func (s *Service) FindSession(ctx context.Context, token string) (model.Session, error) {
+// FindMember returns the member of the unexpired session of token, and extends that session.
+func (s *Service) FindMember(ctx context.Context, token string) (Member, error) {
 	db, now := s.db.WithContext(ctx), s.now()
-	var session model.Session
-	err := db.Take(&session, "token_hash = ? AND expires_at > ?", hashSecret(token), now).Error
+	var member Member
+	err := db.Raw(memberQuery, hashSecret(token), now).Take(&member).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return model.Session{}, apperror.New(apperror.Unauthorized, "the session token is unknown or expired")
+		return Member{}, apperror.New(apperror.Unauthorized, "the session token is unknown or expired")
 	}
 	if err != nil {
-		return model.Session{}, fmt.Errorf("find session: %w", err)
+		return Member{}, fmt.Errorf("find session: %w", err)
 	}
-	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(session.ExpiresAt) >= sessionExtensionInterval {
-		if err := db.Model(&session).Update("expires_at", expiresAt).Error; err != nil {
-			return model.Session{}, fmt.Errorf("extend session: %w", err)
+	if expiresAt := now.Add(sessionLifetime); expiresAt.Sub(member.Session.ExpiresAt) >= sessionExtensionInterval {
+		if err := db.Model(&member.Session).Update("expires_at", expiresAt).Error; err != nil {
+			return Member{}, fmt.Errorf("extend session: %w", err)
 		}
 	}
-	return session, nil
+	return member, nil
 }
 
 // DeleteSession revokes a session. The database deletes its device token with it.

@@ -24,7 +24,7 @@ func TestUnknownSessionTokenIsRejected(t *testing.T) {
 	service := newTestService(t)
 	token := service.createSessionToken()
 
-	_, err := service.FindSession(t.Context(), token+"A")
+	_, err := service.FindMember(t.Context(), token+"A")
 
 	requireErrorCode(t, err, apperror.Unauthorized)
 }
@@ -34,7 +34,7 @@ func TestUnusedSessionExpiresAfterNinetyDays(t *testing.T) {
 	token := service.createSessionToken()
 	service.clock.Advance(90 * day)
 
-	_, err := service.FindSession(t.Context(), token)
+	_, err := service.FindMember(t.Context(), token)
 
 	requireErrorCode(t, err, apperror.Unauthorized)
 }
@@ -45,7 +45,7 @@ func TestSessionUseExtendsOnlyThatSession(t *testing.T) {
 	service.createSessionToken()
 	service.clock.Advance(89 * day)
 
-	_, err := service.FindSession(t.Context(), token)
+	_, err := service.FindMember(t.Context(), token)
 
 	require.NoError(t, err)
 	sessions := listRows[model.Session](service)
@@ -59,7 +59,7 @@ func TestSessionUseWithinDayWritesNothing(t *testing.T) {
 	expected := listRows[model.Session](service)
 	service.clock.Advance(day - time.Millisecond)
 
-	_, err := service.FindSession(t.Context(), token)
+	_, err := service.FindMember(t.Context(), token)
 
 	require.NoError(t, err)
 	require.Equal(t, expected, listRows[model.Session](service))

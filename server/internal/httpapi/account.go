@@ -10,16 +10,12 @@ import (
 )
 
 func (h *handler) DeleteAccount(c *gin.Context) {
-	writeNoContent(c, h.Accounts.DeleteAccount(c.Request.Context(), getSession(c).UserID))
+	writeNoContent(c, h.Accounts.DeleteAccount(c.Request.Context(), getMember(c).User.ID))
 }
 
 func (h *handler) ExportAccount(c *gin.Context) {
-	profile, err := h.Accounts.LoadProfile(c.Request.Context(), getSession(c))
-	if err != nil {
-		writeError(c, err)
-		return
-	}
-	follows, err := h.Follows.ListTitledFollows(c.Request.Context(), profile.User.ID)
+	member := getMember(c)
+	follows, err := h.Follows.ListTitledFollows(c.Request.Context(), member.User.ID)
 	if err != nil {
 		writeError(c, err)
 		return
@@ -27,8 +23,8 @@ func (h *handler) ExportAccount(c *gin.Context) {
 	now := h.Now()
 	c.JSON(http.StatusOK, openapi.AccountExport{
 		ExportedAt:  now,
-		Account:     encodeUser(profile.User, profile.Preferences, now),
-		Preferences: encodePreferences(profile.Preferences),
+		Account:     encodeUser(member.User, member.Preferences, now),
+		Preferences: encodePreferences(member.Preferences),
 		Follows:     mapSlice(follows, encodeExportedFollow),
 	})
 }

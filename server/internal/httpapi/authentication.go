@@ -7,10 +7,9 @@ import (
 
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/auth"
-	"dueout.app/server/internal/model"
 )
 
-const sessionContextKey = "session"
+const memberContextKey = "member"
 
 // newAuthenticator enforces each operation's `security`. An operation without that field needs a
 // session, one with an empty list is public, and any other takes a session when a token is sent.
@@ -25,19 +24,19 @@ func newAuthenticator(operations operationIndex, sessions *auth.Service) gin.Han
 			writeError(c, apperror.New(apperror.Unauthorized, "the Authorization header has no bearer token"))
 			return
 		}
-		session, err := sessions.FindSession(c.Request.Context(), token)
+		member, err := sessions.FindMember(c.Request.Context(), token)
 		if err != nil {
 			writeError(c, err)
 			return
 		}
-		c.Set(sessionContextKey, session)
+		c.Set(memberContextKey, member)
 		// A phone's HTTP cache would keep a member's data on disk after sign-out.
 		c.Header("Cache-Control", "no-store")
 	}
 }
 
-// getSession returns the request's session, or the zero Session for a guest.
-func getSession(c *gin.Context) model.Session {
-	session, _ := c.Value(sessionContextKey).(model.Session)
-	return session
+// getMember returns the request's member, or the zero Member for a guest.
+func getMember(c *gin.Context) auth.Member {
+	member, _ := c.Value(memberContextKey).(auth.Member)
+	return member
 }

@@ -13,17 +13,17 @@ import (
 )
 
 func (h *handler) GetCalendarFeed(c *gin.Context) {
-	feedURL, err := h.CalendarFeeds.GetURL(c.Request.Context(), getSession(c).UserID)
+	feedURL, err := h.CalendarFeeds.GetURL(c.Request.Context(), getMember(c).User.ID)
 	writeCalendarFeedURL(c, feedURL, err)
 }
 
 func (h *handler) CreateCalendarFeed(c *gin.Context) {
-	feedURL, err := h.CalendarFeeds.CreateURL(c.Request.Context(), getSession(c).UserID)
+	feedURL, err := h.CalendarFeeds.CreateURL(c.Request.Context(), getMember(c).User.ID)
 	writeCalendarFeedURL(c, feedURL, err)
 }
 
 func (h *handler) DeleteCalendarFeed(c *gin.Context) {
-	writeNoContent(c, h.CalendarFeeds.RevokeURL(c.Request.Context(), getSession(c).UserID))
+	writeNoContent(c, h.CalendarFeeds.RevokeURL(c.Request.Context(), getMember(c).User.ID))
 }
 
 func (h *handler) DownloadCalendarFeed(c *gin.Context, secret string) {

@@ -13,9 +13,9 @@ func (h *handler) SaveDeviceToken(c *gin.Context) {
 		return
 	}
 	registration := notification.Registration{Token: body.Token, Platform: body.Platform, TimeZone: body.TimeZone}
-	writeNoContent(c, h.Notifications.SaveDeviceToken(c.Request.Context(), getSession(c), registration))
+	writeNoContent(c, h.Notifications.SaveDeviceToken(c.Request.Context(), getMember(c).Session, registration))
 }
 
 func (h *handler) DeleteDeviceToken(c *gin.Context) {
-	writeNoContent(c, h.Notifications.DeleteDeviceToken(c.Request.Context(), getSession(c).ID))
+	writeNoContent(c, h.Notifications.DeleteDeviceToken(c.Request.Context(), getMember(c).Session.ID))
 }

@@ -11,5 +11,5 @@ func (h *handler) SendFeedback(c *gin.Context) {
 	if !bindJSON(c, &request) {
 		return
 	}
-	writeNoContent(c, h.Feedback.SaveFeedback(c.Request.Context(), getSession(c).UserID, request.Text, request.AppVersion))
+	writeNoContent(c, h.Feedback.SaveFeedback(c.Request.Context(), getMember(c).User.ID, request.Text, request.AppVersion))
 }

@@ -15,7 +15,7 @@ func (h *handler) SaveFollow(c *gin.Context) {
 	if !bindJSON(c, &input) {
 		return
 	}
-	stored, err := h.Follows.SaveFollow(c.Request.Context(), getSession(c).UserID, decodeFollowInput(input))
+	stored, err := h.Follows.SaveFollow(c.Request.Context(), getMember(c).User.ID, decodeFollowInput(input))
 	if err != nil {
 		writeError(c, err)
 		return
@@ -28,7 +28,7 @@ func (h *handler) DeleteFollow(c *gin.Context, followID string, parameters opena
 	if parameters.UpdatedAt != nil {
 		updatedAt = *parameters.UpdatedAt
 	}
-	stored, err := h.Follows.DeleteFollow(c.Request.Context(), getSession(c).UserID, followID, updatedAt)
+	stored, err := h.Follows.DeleteFollow(c.Request.Context(), getMember(c).User.ID, followID, updatedAt)
 	if err != nil {
 		writeError(c, err)
 		return
@@ -41,7 +41,7 @@ func (h *handler) MergeFollows(c *gin.Context) {
 	if !bindJSON(c, &request) {
 		return
 	}
-	result, err := h.Follows.MergeFollows(c.Request.Context(), getSession(c).UserID, mapSlice(request.Follows, decodeFollowInput))
+	result, err := h.Follows.MergeFollows(c.Request.Context(), getMember(c).User.ID, mapSlice(request.Follows, decodeFollowInput))
 	if err != nil {
 		writeError(c, err)
 		return

@@ -16,7 +16,7 @@ func (h *handler) StartImport(c *gin.Context) {
 		return
 	}
 	input := model.ImportInput{ArtistNames: request.ArtistNames, PlaylistURL: request.PlaylistURL, ProfileID: request.ProfileID}
-	job, err := h.Imports.StartJob(c.Request.Context(), getSession(c).UserID, request.Kind, input)
+	job, err := h.Imports.StartJob(c.Request.Context(), getMember(c).User.ID, request.Kind, input)
 	if err != nil {
 		writeError(c, err)
 		return
@@ -25,7 +25,7 @@ func (h *handler) StartImport(c *gin.Context) {
 }
 
 func (h *handler) GetImport(c *gin.Context, jobID openapi.ResourceID) {
-	job, err := h.Imports.GetJob(c.Request.Context(), getSession(c).UserID, jobID)
+	job, err := h.Imports.GetJob(c.Request.Context(), getMember(c).User.ID, jobID)
 	if err != nil {
 		writeError(c, err)
 		return
@@ -38,7 +38,7 @@ func (h *handler) FollowImportSelection(c *gin.Context, jobID openapi.ResourceID
 	if !bindJSON(c, &selection) {
 		return
 	}
-	summary, err := h.Imports.FollowSelection(c.Request.Context(), getSession(c).UserID, jobID, selection.TargetIds)
+	summary, err := h.Imports.FollowSelection(c.Request.Context(), getMember(c).User.ID, jobID, selection.TargetIds)
 	if err != nil {
 		writeError(c, err)
 		return

@@ -33,7 +33,7 @@ func (h *handler) CreateEmailSession(c *gin.Context) {
 }
 
 func (h *handler) DeleteSession(c *gin.Context) {
-	writeNoContent(c, h.Auth.DeleteSession(c.Request.Context(), getSession(c).ID))
+	writeNoContent(c, h.Auth.DeleteSession(c.Request.Context(), getMember(c).Session.ID))
 }
 
 // writeSignInResult ends the request with the new session, or with err when it is not nil.

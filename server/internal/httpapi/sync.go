@@ -9,12 +9,8 @@ import (
 )
 
 func (h *handler) GetChanges(c *gin.Context, parameters openapi.GetChangesParams) {
-	profile, err := h.Accounts.LoadProfile(c.Request.Context(), getSession(c))
-	if err != nil {
-		writeError(c, err)
-		return
-	}
-	delta, err := h.Follows.LoadDelta(c.Request.Context(), profile.User, parameters.Since)
+	member := getMember(c)
+	delta, err := h.Follows.LoadDelta(c.Request.Context(), member.User, parameters.Since)
 	if err != nil {
 		writeError(c, err)
 		return
@@ -24,9 +20,9 @@ func (h *handler) GetChanges(c *gin.Context, parameters openapi.GetChangesParams
 		Cursor:             delta.Cursor,
 		IsFullSync:         delta.IsFullSync,
 		ServerTime:         now,
-		IsRemotePushActive: h.Notifications.HasSender() && profile.HasDeviceToken,
-		User:               encodeUser(profile.User, profile.Preferences, now),
-		Preferences:        encodePreferences(profile.Preferences),
+		IsRemotePushActive: h.Notifications.HasSender() && member.HasDeviceToken,
+		User:               encodeUser(member.User, member.Preferences, now),
+		Preferences:        encodePreferences(member.Preferences),
 		Follows:            mapSlice(delta.Follows, encodeFollow),
 	})
 }
@@ -36,7 +32,7 @@ func (h *handler) SavePreferences(c *gin.Context) {
 	if !bindJSON(c, &requested) {
 		return
 	}
-	stored, err := h.Accounts.SavePreferences(c.Request.Context(), getSession(c).UserID, decodePreferences(requested))
+	stored, err := h.Accounts.SavePreferences(c.Request.Context(), getMember(c).User.ID, decodePreferences(requested))
 	if err != nil {
 		writeError(c, err)
 		return

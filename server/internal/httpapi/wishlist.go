@@ -10,7 +10,7 @@ import (
 )
 
 func (h *handler) GetWishlist(c *gin.Context) {
-	wishlist, err := h.Imports.GetWishlist(c.Request.Context(), getSession(c).UserID)
+	wishlist, err := h.Imports.GetWishlist(c.Request.Context(), getMember(c).User.ID)
 	writeWishlist(c, wishlist, err)
 }
 
@@ -19,12 +19,12 @@ func (h *handler) SaveWishlistSettings(c *gin.Context) {
 	if !bindJSON(c, &settings) {
 		return
 	}
-	wishlist, err := h.Imports.SetDailySync(c.Request.Context(), getSession(c).UserID, settings.IsDailySyncEnabled)
+	wishlist, err := h.Imports.SetDailySync(c.Request.Context(), getMember(c).User.ID, settings.IsDailySyncEnabled)
 	writeWishlist(c, wishlist, err)
 }
 
 func (h *handler) StartWishlistSync(c *gin.Context) {
-	writeNoContent(c, h.Imports.StartDailySync(c.Request.Context(), getSession(c).UserID))
+	writeNoContent(c, h.Imports.StartDailySync(c.Request.Context(), getMember(c).User.ID))
 }
 
 func writeWishlist(c *gin.Context, wishlist model.Wishlist, err error) {
