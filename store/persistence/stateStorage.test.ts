@@ -22,7 +22,6 @@ beforeEach(async () => {
 it("fits 2,000 follows with their cache in Android's limits", () => {
   const sizes = [...storage.valuesByKey.values()].map((value) => Buffer.byteLength(value));
 
-  console.log('SIZES', Math.max(...sizes), storage.getSizeBytes(), sizes.length);
   expect(Math.max(...sizes)).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
   expect(storage.getSizeBytes()).toBeLessThan(ANDROID_MAX_TOTAL_BYTES);
 });
