@@ -11,6 +11,7 @@ import (
 	"dueout.app/server/internal/catalogfile"
 	"dueout.app/server/internal/catalogtest"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 	"dueout.app/server/internal/testclock"
 	"dueout.app/server/internal/testdb"
 )
@@ -86,17 +87,9 @@ func buildTheatricalRelease(date model.Date, region string) catalogfile.Release 
 }
 
 func listItemIDs(result catalog.LookupResult) []string {
-	var ids []string
-	for _, item := range result.Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
+	return sliceutil.Map(result.Items, func(item catalog.Item) string { return item.ID })
 }
 
 func listReleaseDates(item catalog.Item) []model.Date {
-	var dates []model.Date
-	for _, release := range item.Releases {
-		dates = append(dates, release.Date)
-	}
-	return dates
+	return sliceutil.Map(item.Releases, func(release model.Release) model.Date { return release.Date })
 }

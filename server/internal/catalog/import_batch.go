@@ -10,13 +10,10 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/catalogfile"
+	"dueout.app/server/internal/sliceutil"
 )
 
-const (
-	contentHashBytes = 16
-	// statementRowCount bounds the rows of an INSERT and the ids of an IN list.
-	statementRowCount = 2000
-)
+const contentHashBytes = 16
 
 type hashedRecord struct {
 	catalogfile.Record
@@ -57,14 +54,14 @@ func saveLines(tx *gorm.DB, lines []encodedLine, now time.Time) (batchChanges, e
 }
 
 func findChanges(tx *gorm.DB, lines []encodedLine) (batchChanges, error) {
-	ids := collectKeys(lines, func(line encodedLine) string { return line.ID })
+	ids := sliceutil.Map(lines, func(line encodedLine) string { return line.ID })
 	var storedEntries []storedEntry
 	err := tx.Raw(`SELECT id, FALSE AS is_person, content_hash FROM media_items WHERE id IN ?
 		UNION ALL SELECT id, TRUE, content_hash FROM people WHERE id IN ?`, ids, ids).Scan(&storedEntries).Error
 	if err != nil {
 		return batchChanges{}, err
 	}
-	storedByID := indexByKey(storedEntries, func(entry storedEntry) string { return entry.ID })
+	storedByID := sliceutil.IndexBy(storedEntries, func(entry storedEntry) string { return entry.ID })
 
 	var changes batchChanges
 	for _, line := range lines {

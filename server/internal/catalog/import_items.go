@@ -8,8 +8,11 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/catalogfile"
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/release"
 	"dueout.app/server/internal/search"
+	"dueout.app/server/internal/sliceutil"
 )
 
 // itemRows holds the rows of a batch of titles, by table.
@@ -23,7 +26,7 @@ type itemRows struct {
 }
 
 func saveItems(tx *gorm.DB, changes batchChanges, revision int64, now time.Time) error {
-	storedReleases, err := queryByIDs[model.Release](tx, "SELECT * FROM releases WHERE media_item_id IN ?", changes.updatedIDs)
+	storedReleasesByItemID, err := release.LoadByItemID(tx, changes.updatedIDs)
 	if err != nil {
 		return err
 	}
@@ -33,7 +36,6 @@ func saveItems(tx *gorm.DB, changes batchChanges, revision int64, now time.Time)
 	}
 
 	var rows itemRows
-	storedReleasesByItemID := groupReleasesByItemID(storedReleases)
 	for _, record := range changes.records {
 		rows.addRecord(record, storedReleasesByItemID[record.ID], revision, now)
 	}
@@ -44,7 +46,7 @@ func saveItems(tx *gorm.DB, changes batchChanges, revision int64, now time.Time)
 	if err := rows.saveAll(tx.Session(&gorm.Session{NowFunc: func() time.Time { return now }})); err != nil {
 		return err
 	}
-	personIDs := collectKeys(rows.credits, func(credit model.Credit) string { return credit.PersonID })
+	personIDs := sliceutil.Map(rows.credits, func(credit model.Credit) string { return credit.PersonID })
 	return stampRevision(tx, "people", append(personIDs, previousPersonIDs...), revision)
 }
 
@@ -65,7 +67,7 @@ func (r *itemRows) saveAll(tx *gorm.DB) error {
 		return err
 	}
 	for _, childRows := range []any{r.releases, r.upcomingReleases, r.credits, r.providers} {
-		if err := tx.CreateInBatches(childRows, statementRowCount).Error; err != nil {
+		if err := tx.CreateInBatches(childRows, database.BatchSize).Error; err != nil {
 			return err
 		}
 	}

@@ -4,16 +4,18 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/search"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func savePeople(tx *gorm.DB, changes batchChanges, revision int64) error {
-	storedPeople, err := queryByIDs[model.Person](tx, "SELECT * FROM people WHERE id IN ?", changes.updatedIDs)
+	storedPeople, err := database.QueryByIDs[model.Person](tx, "SELECT * FROM people WHERE id IN ?", changes.updatedIDs)
 	if err != nil {
 		return err
 	}
-	storedByID := indexByKey(storedPeople, func(person model.Person) string { return person.ID })
+	storedByID := sliceutil.IndexBy(storedPeople, func(person model.Person) string { return person.ID })
 
 	var people []model.Person
 	var searchEntries []search.Entry
@@ -49,7 +51,7 @@ func savePeople(tx *gorm.DB, changes batchChanges, revision int64) error {
 // stampWorks marks what embeds the people with personIDs: a title embeds its credited people,
 // and each of those people embeds the title.
 func stampWorks(tx *gorm.DB, personIDs []string, revision int64) error {
-	itemIDs, err := queryByIDs[string](tx, "SELECT media_item_id FROM credits WHERE person_id IN ?", personIDs)
+	itemIDs, err := database.QueryByIDs[string](tx, "SELECT media_item_id FROM credits WHERE person_id IN ?", personIDs)
 	if err != nil {
 		return err
 	}
@@ -64,5 +66,5 @@ func stampWorks(tx *gorm.DB, personIDs []string, revision int64) error {
 }
 
 func listCreditedPersonIDs(tx *gorm.DB, itemIDs []string) ([]string, error) {
-	return queryByIDs[string](tx, "SELECT DISTINCT person_id FROM credits WHERE media_item_id IN ?", itemIDs)
+	return database.QueryByIDs[string](tx, "SELECT DISTINCT person_id FROM credits WHERE media_item_id IN ?", itemIDs)
 }

@@ -7,6 +7,7 @@ import (
 	"dueout.app/server/internal/catalogfile"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/release"
+	"dueout.app/server/internal/sliceutil"
 )
 
 var defaultReleaseKinds = map[model.MediaType]model.ReleaseKind{
@@ -63,7 +64,7 @@ func buildReleases(record catalogfile.Record) []model.Release {
 }
 
 func setLatestEpisodeDates(releases []model.Release) {
-	releasesByKey := groupByKey(releases, release.GetKey)
+	releasesByKey := sliceutil.GroupBy(releases, release.GetKey)
 	for index, row := range releases {
 		if row.Kind == model.ReleaseKindEpisode {
 			releases[index].LatestEpisodeDate = getLatestPeriodEnd(releasesByKey[release.GetKey(row)])
@@ -73,7 +74,7 @@ func setLatestEpisodeDates(releases []model.Release) {
 
 // trackDateChanges sets PreviousDate and DateChangedOn in releases.
 func trackDateChanges(releases, storedReleases []model.Release, today model.Date) {
-	storedByKey := indexByKey(storedReleases, getRegionalKey)
+	storedByKey := sliceutil.IndexBy(storedReleases, getRegionalKey)
 	for index, row := range releases {
 		releases[index].PreviousDate, releases[index].DateChangedOn = getDateChange(row, storedByKey[getRegionalKey(row)], today)
 	}

@@ -8,7 +8,9 @@ import (
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 // LookupRequest names the titles and people to load.
@@ -83,35 +85,35 @@ func (s *Service) LookUp(ctx context.Context, request LookupRequest) (LookupResu
 }
 
 func loadMediaItems(db *gorm.DB, ids []string, minRevision int64) ([]model.MediaItem, error) {
-	return queryByIDs[model.MediaItem](db, `
+	return database.QueryByIDs[model.MediaItem](db, `
 		SELECT id, type, title, poster_url, overview, release_date, release_date_precision, external_ids, updated_at
 		FROM media_items WHERE id IN ? AND revision >= ?`, ids, minRevision)
 }
 
 func loadPeople(db *gorm.DB, ids []string, minRevision int64, minWorkDate model.Date) ([]Person, error) {
-	rows, err := queryByIDs[model.Person](db, "SELECT id, role, name, image_url FROM people WHERE id IN ? AND revision >= ?", ids, minRevision)
+	rows, err := database.QueryByIDs[model.Person](db, "SELECT id, role, name, image_url FROM people WHERE id IN ? AND revision >= ?", ids, minRevision)
 	if err != nil {
 		return nil, err
 	}
-	credits, err := queryByIDs[model.Credit](db, `
+	credits, err := database.QueryByIDs[model.Credit](db, `
 		SELECT person_id, media_item_id FROM credits WHERE person_id IN ? AND latest_release_date >= ?
 		ORDER BY person_id, latest_release_date, media_item_id`,
-		collectKeys(rows, func(person model.Person) string { return person.ID }), minWorkDate)
+		sliceutil.Map(rows, func(person model.Person) string { return person.ID }), minWorkDate)
 	if err != nil {
 		return nil, err
 	}
-	creditsByPersonID := groupByKey(credits, func(credit model.Credit) string { return credit.PersonID })
+	creditsByPersonID := sliceutil.GroupBy(credits, func(credit model.Credit) string { return credit.PersonID })
 
 	people := make([]Person, len(rows))
 	for index, row := range rows {
-		workIDs := collectKeys(creditsByPersonID[row.ID], func(credit model.Credit) string { return credit.MediaItemID })
+		workIDs := sliceutil.Map(creditsByPersonID[row.ID], func(credit model.Credit) string { return credit.MediaItemID })
 		people[index] = Person{Person: row, WorkIDs: slices.Compact(workIDs)}
 	}
 	return people, nil
 }
 
 func loadItemDetails(db *gorm.DB, mediaItems []model.MediaItem, region string, minEpisodeDate model.Date) ([]Item, error) {
-	ids := collectKeys(mediaItems, getItemID)
+	ids := sliceutil.Map(mediaItems, getItemID)
 	var releasesByItemID map[string][]model.Release
 	var creditsByItemID map[string][]Credit
 	var group errgroup.Group
@@ -135,7 +137,8 @@ func loadItemDetails(db *gorm.DB, mediaItems []model.MediaItem, region string, m
 }
 
 func excludeItemIDs(ids []string, items []model.MediaItem) []string {
-	itemIDs := sortDistinct(collectKeys(items, getItemID))
+	itemIDs := sliceutil.Map(items, getItemID)
+	slices.Sort(itemIDs)
 	return slices.DeleteFunc(slices.Clone(ids), func(id string) bool {
 		_, isItemID := slices.BinarySearch(itemIDs, id)
 		return isItemID

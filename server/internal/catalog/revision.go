@@ -1,9 +1,9 @@
 package catalog
 
 import (
-	"slices"
-
 	"gorm.io/gorm"
+
+	"dueout.app/server/internal/database"
 )
 
 // getRevision returns the latest committed revision, or 0 for an empty catalog.
@@ -27,7 +27,7 @@ func incrementRevision(tx *gorm.DB) (int64, error) {
 
 // stampRevision marks the rows of table with one of ids as changed at revision.
 func stampRevision(tx *gorm.DB, table string, ids []string, revision int64) error {
-	for chunk := range slices.Chunk(sortDistinct(ids), statementRowCount) {
+	for chunk := range database.ChunkIDs(ids) {
 		if err := tx.Table(table).Where("id IN ?", chunk).Update("revision", revision).Error; err != nil {
 			return err
 		}

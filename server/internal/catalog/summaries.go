@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 // Summary is a title or a person as a list shows it.
@@ -38,7 +39,7 @@ func (s *Service) ListSummaries(ctx context.Context, ids []string) ([]Summary, e
 		return nil, fmt.Errorf("load summaries: %w", err)
 	}
 
-	rowsByID := indexByKey(rows, func(summary Summary) string { return summary.ID })
+	rowsByID := sliceutil.IndexBy(rows, func(summary Summary) string { return summary.ID })
 	summaries := make([]Summary, 0, len(rows))
 	for _, id := range ids {
 		if summary, isKnown := rowsByID[id]; isKnown {

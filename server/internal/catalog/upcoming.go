@@ -12,6 +12,7 @@ import (
 
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 const (
@@ -47,13 +48,13 @@ func (s *Service) ListUpcoming(ctx context.Context, request UpcomingRequest) ([]
 	if err != nil {
 		return nil, fmt.Errorf("select upcoming releases: %w", err)
 	}
-	itemIDs := collectKeys(releases, getReleaseItemID)
+	itemIDs := sliceutil.Map(releases, getReleaseItemID)
 	if request.Type == model.EntryTypePerson {
 		return listCreditedPeople(db, itemIDs)
 	}
 
 	summaries, err := s.ListSummaries(ctx, itemIDs)
-	releaseByItemID := indexByKey(releases, getReleaseItemID)
+	releaseByItemID := sliceutil.IndexBy(releases, getReleaseItemID)
 	for index, summary := range summaries {
 		next := releaseByItemID[summary.ID]
 		summaries[index].ReleaseDate, summaries[index].ReleaseDatePrecision = next.Date, next.DatePrecision

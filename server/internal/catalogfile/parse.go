@@ -28,11 +28,6 @@ var (
 	entryTypes = []model.EntryType{"movie", "tv", "album", "game", "book", model.EntryTypePerson}
 	roles      = []model.Role{model.RoleDirector, model.RoleActor, model.RoleAuthor, model.RoleMusician}
 	offers     = []model.Offer{model.OfferSubscription, model.OfferFree, model.OfferRent, model.OfferBuy}
-
-	releaseKinds = []model.ReleaseKind{
-		model.ReleaseKindTheatrical, model.ReleaseKindDigital, model.ReleaseKindEpisode,
-		model.ReleaseKindAlbum, model.ReleaseKindGame, model.ReleaseKindBook,
-	}
 )
 
 // ParseLine decodes one line and returns its record as NormalizeRecord does.
@@ -115,7 +110,7 @@ func normalizeCredit(credit *Credit) error {
 
 func normalizeRelease(release *Release) error {
 	return cmp.Or(
-		normalizeEnum("kind", &release.Kind, releaseKinds),
+		normalizeEnum("kind", &release.Kind, model.ReleaseKinds),
 		normalizePeriod("date", &release.Date, "precision", &release.Precision),
 		normalizeRegion(&release.Region),
 		validateRange("season", release.Season, MaxOrdinal),

@@ -9,6 +9,7 @@ import (
 
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 // Target is a title or a person, with the category that its follow counts toward.
@@ -45,10 +46,7 @@ type entryKey struct {
 type categoryIndex map[entryKey][]model.Category
 
 func loadCategoryIndex(db *gorm.DB, changes ...Change) (categoryIndex, error) {
-	targetIDs := make([]string, len(changes))
-	for index, change := range changes {
-		targetIDs[index] = change.Target.ID
-	}
+	targetIDs := sliceutil.Map(changes, func(change Change) string { return change.Target.ID })
 	var entries []struct {
 		Kind       model.TargetKind
 		ID         string

@@ -9,10 +9,10 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/account"
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
-
-const insertBatchSize = 1000
 
 // userTransaction holds the lock on a user's row. Every follow write runs in one, which keeps
 // the follow counts exact and makes revisions commit in order.
@@ -44,11 +44,7 @@ func (tx userTransaction) loadFollows(followIDs ...string) (map[string]model.Fol
 	if err := tx.db.Find(&follows, "user_id = ? AND id IN ?", tx.user.ID, followIDs).Error; err != nil {
 		return nil, fmt.Errorf("load follows: %w", err)
 	}
-	followsByID := make(map[string]model.Follow, len(follows))
-	for _, follow := range follows {
-		followsByID[follow.ID] = follow
-	}
-	return followsByID, nil
+	return sliceutil.IndexBy(follows, func(follow model.Follow) string { return follow.ID }), nil
 }
 
 func (tx userTransaction) countLiveFollows() (map[model.Category]int, error) {
@@ -69,7 +65,7 @@ func (tx userTransaction) storeFollows(follows ...model.Follow) error {
 	if len(follows) == 0 {
 		return nil
 	}
-	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(follows, insertBatchSize).Error; err != nil {
+	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(follows, database.BatchSize).Error; err != nil {
 		return fmt.Errorf("store follows: %w", err)
 	}
 	if err := tx.db.Model(&model.User{ID: tx.user.ID}).Update("follow_revision", tx.revision).Error; err != nil {

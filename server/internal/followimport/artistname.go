@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"dueout.app/server/internal/search"
+	"dueout.app/server/internal/sliceutil"
 )
 
 const featuringPattern = `\b(?:feat\.|ft\.|featuring\s)`
@@ -32,11 +33,7 @@ func parseArtistName(text string) artistName {
 // splitArtistName splits a track's artist credit at ";" and "feat.". It never splits at "&" or ",".
 func splitArtistName(name artistName) []artistName {
 	texts := artistSeparatorPattern.Split(bracketedFeaturingPattern.ReplaceAllString(name.text, ";$1;"), -1)
-	parts := make([]artistName, len(texts))
-	for index, text := range texts {
-		parts[index] = parseArtistName(text)
-	}
-	return parts
+	return sliceutil.Map(texts, parseArtistName)
 }
 
 // deduplicateNames keeps the first spelling of each name and drops placeholders.

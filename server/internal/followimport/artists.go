@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 const maxMatchesPerName = 10
@@ -31,10 +32,7 @@ func buildArtistCandidates(db *gorm.DB, userID string, texts []string) ([]model.
 
 // resolveArtistNames splits only the names that match no musician as a whole.
 func resolveArtistNames(db *gorm.DB, texts []string) ([]artistName, map[string][]model.Person, error) {
-	wholeNames := make([]artistName, len(texts))
-	for index, text := range texts {
-		wholeNames[index] = parseArtistName(text)
-	}
+	wholeNames := sliceutil.Map(texts, parseArtistName)
 	musiciansByKey, err := loadMusicians(db, wholeNames)
 	if err != nil {
 		return nil, nil, err
@@ -72,7 +70,7 @@ func loadMusicians(db *gorm.DB, names []artistName) (map[string][]model.Person, 
 	if err != nil {
 		return nil, fmt.Errorf("load musicians: %w", err)
 	}
-	return groupBy(musicians, func(musician model.Person) string { return musician.NormalizedName }), nil
+	return sliceutil.GroupBy(musicians, func(musician model.Person) string { return musician.NormalizedName }), nil
 }
 
 func buildArtistCandidate(name string, musicians []model.Person, statusByTargetID map[string]model.CandidateStatus) model.ImportCandidate {

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 // buildGameCandidates returns one candidate for each distinct app id, in the order of appIDs.
@@ -19,7 +20,7 @@ func buildGameCandidates(db *gorm.DB, userID string, appIDs []string, offersByAp
 	if err != nil {
 		return nil, fmt.Errorf("load games: %w", err)
 	}
-	gamesByAppID := groupBy(games, func(game model.MediaItem) string { return *game.SteamAppID })
+	gamesByAppID := sliceutil.GroupBy(games, func(game model.MediaItem) string { return *game.SteamAppID })
 	statusByTargetID, err := loadFollowStatuses(db, userID, model.TargetKindItem)
 	if err != nil {
 		return nil, err

@@ -31,22 +31,12 @@ func loadRegionalReleases(db *gorm.DB, userID string, itemIDs []string) (map[str
 	if err := db.Select("region").Take(&preferences, "user_id = ?", userID).Error; err != nil {
 		return nil, fmt.Errorf("load region: %w", err)
 	}
-	var releases []model.Release
-	if err := db.Find(&releases, "media_item_id IN ?", itemIDs).Error; err != nil {
-		return nil, fmt.Errorf("load releases: %w", err)
+	releasesByItemID, err := release.LoadByItemID(db, itemIDs)
+	if err != nil {
+		return nil, err
 	}
-	releasesByItemID := groupBy(releases, func(itemRelease model.Release) string { return itemRelease.MediaItemID })
 	for itemID, itemReleases := range releasesByItemID {
 		releasesByItemID[itemID] = release.ResolveForRegion(itemReleases, preferences.Region)
 	}
 	return releasesByItemID, nil
-}
-
-func groupBy[Element any](elements []Element, getKey func(Element) string) map[string][]Element {
-	groups := map[string][]Element{}
-	for _, element := range elements {
-		key := getKey(element)
-		groups[key] = append(groups[key], element)
-	}
-	return groups
 }

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func loadOffers(db *gorm.DB, userID string) (map[string]model.OfferedGame, error) {
@@ -14,11 +15,7 @@ func loadOffers(db *gorm.DB, userID string) (map[string]model.OfferedGame, error
 	if err := db.Find(&offers, "user_id = ?", userID).Error; err != nil {
 		return nil, fmt.Errorf("load offered games: %w", err)
 	}
-	offersByAppID := make(map[string]model.OfferedGame, len(offers))
-	for _, offer := range offers {
-		offersByAppID[offer.SteamAppID] = offer
-	}
-	return offersByAppID, nil
+	return sliceutil.IndexBy(offers, func(offer model.OfferedGame) string { return offer.SteamAppID }), nil
 }
 
 // storeOffers omits unmatched games, so that each counts as new once the catalog has it.

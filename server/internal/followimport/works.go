@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 type creditedWork struct {
@@ -38,10 +39,7 @@ func attachNextWorks(db *gorm.DB, userID string, today model.Date, matchesByPers
 	if err != nil {
 		return fmt.Errorf("load upcoming works: %w", err)
 	}
-	itemIDs := make([]string, len(works))
-	for index, work := range works {
-		itemIDs[index] = work.MediaItemID
-	}
+	itemIDs := sliceutil.Map(works, func(work creditedWork) string { return work.MediaItemID })
 	releasesByItemID, err := loadRegionalReleases(db, userID, itemIDs)
 	if err != nil {
 		return err

@@ -7,6 +7,7 @@ import (
 
 	"dueout.app/server/internal/follow"
 	"dueout.app/server/internal/openapi"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func (h *handler) DeleteAccount(c *gin.Context) {
@@ -25,7 +26,7 @@ func (h *handler) ExportAccount(c *gin.Context) {
 		ExportedAt:  now,
 		Account:     encodeUser(member.User, member.Preferences, now),
 		Preferences: encodePreferences(member.Preferences),
-		Follows:     mapSlice(follows, encodeExportedFollow),
+		Follows:     sliceutil.Map(follows, encodeExportedFollow),
 	})
 }
 

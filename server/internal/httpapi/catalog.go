@@ -8,6 +8,7 @@ import (
 	"dueout.app/server/internal/catalog"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/openapi"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func (h *handler) ListUpcoming(c *gin.Context, parameters openapi.ListUpcomingParams) {
@@ -29,8 +30,8 @@ func (h *handler) LookUpCatalog(c *gin.Context) {
 	}
 	c.JSON(http.StatusOK, openapi.LookupResult{
 		Revision: result.Revision,
-		Items:    mapSlice(result.Items, func(item catalog.Item) openapi.MediaItem { return convertCatalogItem(item, request.Region) }),
-		People:   mapSlice(result.People, convertCatalogPerson),
+		Items:    sliceutil.Map(result.Items, func(item catalog.Item) openapi.MediaItem { return convertCatalogItem(item, request.Region) }),
+		People:   sliceutil.Map(result.People, convertCatalogPerson),
 	})
 }
 
@@ -40,7 +41,7 @@ func (h *handler) ListProviders(c *gin.Context, parameters openapi.ListProviders
 		writeError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, openapi.ProviderList{Providers: mapSlice(providers, func(provider model.Provider) openapi.Provider {
+	c.JSON(http.StatusOK, openapi.ProviderList{Providers: sliceutil.Map(providers, func(provider model.Provider) openapi.Provider {
 		return openapi.Provider{Name: provider.Name, Offer: provider.Offer, URL: provider.URL}
 	})})
 }
@@ -51,7 +52,7 @@ func writeSummaries(c *gin.Context, summaries []catalog.Summary, err error) {
 		writeError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, openapi.EntrySummaryList{Results: mapSlice(summaries, convertCatalogSummary)})
+	c.JSON(http.StatusOK, openapi.EntrySummaryList{Results: sliceutil.Map(summaries, convertCatalogSummary)})
 }
 
 func convertCatalogSummary(summary catalog.Summary) openapi.EntrySummary {
@@ -76,8 +77,8 @@ func convertCatalogItem(item catalog.Item, region string) openapi.MediaItem {
 		Overview:             item.Overview,
 		ReleaseDate:          item.ReleaseDate,
 		ReleaseDatePrecision: item.ReleaseDatePrecision,
-		Releases:             mapSlice(item.Releases, func(release model.Release) openapi.Release { return convertRelease(release, region) }),
-		Credits:              mapSlice(item.Credits, convertCredit),
+		Releases:             sliceutil.Map(item.Releases, func(release model.Release) openapi.Release { return convertRelease(release, region) }),
+		Credits:              sliceutil.Map(item.Credits, convertCredit),
 		ExternalLinks:        openapi.ExternalLinks(item.BuildExternalLinks()),
 		UpdatedAt:            item.UpdatedAt,
 	}

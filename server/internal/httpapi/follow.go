@@ -8,6 +8,7 @@ import (
 	"dueout.app/server/internal/follow"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/openapi"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func (h *handler) SaveFollow(c *gin.Context) {
@@ -41,14 +42,14 @@ func (h *handler) MergeFollows(c *gin.Context) {
 	if !bindJSON(c, &request) {
 		return
 	}
-	result, err := h.Follows.MergeFollows(c.Request.Context(), getMember(c).User.ID, mapSlice(request.Follows, decodeFollowInput))
+	result, err := h.Follows.MergeFollows(c.Request.Context(), getMember(c).User.ID, sliceutil.Map(request.Follows, decodeFollowInput))
 	if err != nil {
 		writeError(c, err)
 		return
 	}
 	c.JSON(http.StatusOK, openapi.MergeResult{
-		Follows:         mapSlice(result.Follows, encodeFollow),
-		RejectedFollows: mapSlice(result.RejectedChanges, encodeFollowInput),
+		Follows:         sliceutil.Map(result.Follows, encodeFollow),
+		RejectedFollows: sliceutil.Map(result.RejectedChanges, encodeFollowInput),
 	})
 }
 

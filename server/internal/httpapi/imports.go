@@ -8,6 +8,7 @@ import (
 	"dueout.app/server/internal/apperror"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/openapi"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func (h *handler) StartImport(c *gin.Context) {
@@ -55,12 +56,12 @@ func convertImportJob(job model.ImportJob) openapi.ImportJob {
 		Added:      job.Added,
 		Skipped:    job.Skipped,
 		Error:      apperror.Code(job.Error),
-		Candidates: mapSlice(job.Candidates, convertImportCandidate),
+		Candidates: sliceutil.Map(job.Candidates, convertImportCandidate),
 	}
 }
 
 func convertImportCandidate(candidate model.ImportCandidate) openapi.ImportCandidate {
-	return openapi.ImportCandidate{Name: candidate.Name, Status: candidate.Status, Matches: mapSlice(candidate.Matches, convertImportMatch)}
+	return openapi.ImportCandidate{Name: candidate.Name, Status: candidate.Status, Matches: sliceutil.Map(candidate.Matches, convertImportMatch)}
 }
 
 func convertImportMatch(match model.ImportMatch) openapi.ImportMatch {

@@ -7,10 +7,11 @@ import (
 
 	"dueout.app/server/internal/auth"
 	"dueout.app/server/internal/openapi"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func (h *handler) GetConfig(c *gin.Context) {
-	providers := mapSlice(h.Auth.ListProviders(), func(provider *auth.Provider) openapi.SignInProvider {
+	providers := sliceutil.Map(h.Auth.ListProviders(), func(provider *auth.Provider) openapi.SignInProvider {
 		return openapi.SignInProvider{ID: provider.ID, Name: provider.Name}
 	})
 	c.JSON(http.StatusOK, openapi.PublicConfig{SignInProviders: providers})

@@ -52,12 +52,3 @@ func writeNoContent(c *gin.Context, err error) {
 	}
 	c.Status(http.StatusNoContent)
 }
-
-// mapSlice converts each element. The result is never nil, so it encodes as a JSON array.
-func mapSlice[Source, Target any](elements []Source, convertElement func(Source) Target) []Target {
-	converted := make([]Target, len(elements))
-	for index, element := range elements {
-		converted[index] = convertElement(element)
-	}
-	return converted
-}

@@ -6,6 +6,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"dueout.app/server/internal/openapi"
+	"dueout.app/server/internal/sliceutil"
 )
 
 func (h *handler) GetChanges(c *gin.Context, parameters openapi.GetChangesParams) {
@@ -23,7 +24,7 @@ func (h *handler) GetChanges(c *gin.Context, parameters openapi.GetChangesParams
 		IsRemotePushActive: h.Notifications.HasSender() && member.HasDeviceToken,
 		User:               encodeUser(member.User, member.Preferences, now),
 		Preferences:        encodePreferences(member.Preferences),
-		Follows:            mapSlice(delta.Follows, encodeFollow),
+		Follows:            sliceutil.Map(delta.Follows, encodeFollow),
 	})
 }
 

@@ -47,6 +47,11 @@ const (
 	ReleaseKindBook       ReleaseKind = "book"
 )
 
+// ReleaseKinds lists every release kind, in the order of one title's releases on one date.
+var ReleaseKinds = []ReleaseKind{
+	ReleaseKindTheatrical, ReleaseKindDigital, ReleaseKindEpisode, ReleaseKindAlbum, ReleaseKindGame, ReleaseKindBook,
+}
+
 // Offer tells how a provider sells a title.
 type Offer string
 

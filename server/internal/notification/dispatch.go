@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 // maxFailedBatchCount consecutive batches of which nothing was accepted indicate an outage.
@@ -72,10 +73,7 @@ func (d *dispatcher) sendDeliveries(ctx context.Context, deliveries []delivery, 
 		result.failedDeliveries = append(result.failedDeliveries, deliveries...)
 		return
 	}
-	messages := make([]Message, len(deliveries))
-	for index, delivery := range deliveries {
-		messages[index] = delivery.message
-	}
+	messages := sliceutil.Map(deliveries, func(delivery delivery) Message { return delivery.message })
 	// Canceling a request in progress would make its outcome unknown.
 	invalidTokens, err := d.sender.SendMessages(context.WithoutCancel(ctx), messages)
 

@@ -9,7 +9,9 @@ import (
 
 	"gorm.io/gorm"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
 
 const userPageSize = 1000
@@ -75,24 +77,17 @@ func enqueuePage(tx *gorm.DB, logger *dueReleaseLogger, users []model.Preference
 	if err != nil {
 		return err
 	}
-	return tx.CreateInBatches(buildPendingMessages(dueReleases, sessionsByUserID), insertBatchSize).Error
+	return tx.CreateInBatches(buildPendingMessages(dueReleases, sessionsByUserID), database.BatchSize).Error
 }
 
 // loadDeviceSessions returns the unexpired sessions that have a device token, by user id.
 func loadDeviceSessions(tx *gorm.DB, users []model.Preferences, now time.Time) (map[string][]model.Session, error) {
-	userIDs := make([]string, len(users))
-	for index, user := range users {
-		userIDs[index] = user.UserID
-	}
+	userIDs := sliceutil.Map(users, func(user model.Preferences) string { return user.UserID })
 	var sessions []model.Session
 	if err := tx.Raw(deviceSessionsQuery, userIDs, now).Scan(&sessions).Error; err != nil {
 		return nil, fmt.Errorf("load device sessions: %w", err)
 	}
-	sessionsByUserID := make(map[string][]model.Session, len(users))
-	for _, session := range sessions {
-		sessionsByUserID[session.UserID] = append(sessionsByUserID[session.UserID], session)
-	}
-	return sessionsByUserID, nil
+	return sliceutil.GroupBy(sessions, func(session model.Session) string { return session.UserID }), nil
 }
 
 func buildPendingMessages(dueReleases []dueRelease, sessionsByUserID map[string][]model.Session) []model.PendingMessage {

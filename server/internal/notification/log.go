@@ -9,15 +9,16 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/release"
+	"dueout.app/server/internal/sliceutil"
 )
 
 const (
 	// logRetention must exceed 50 hours, the time for which one date is current in some zone.
-	logRetention    = 7 * 24 * time.Hour
-	pruneBatchSize  = 5000
-	insertBatchSize = 1000
+	logRetention   = 7 * 24 * time.Hour
+	pruneBatchSize = 5000
 )
 
 // loggedReleasesQuery forces its index, because the log grows faster during a pass than its statistics are updated.
@@ -56,7 +57,7 @@ func (l *dueReleaseLogger) logDueReleases(tx *gorm.DB, users []model.Preferences
 		id := uuid.Must(uuid.NewV7()).String()
 		logs[index] = model.NotificationLog{ID: id, UserID: due.user.UserID, ReleaseID: due.group.GetID(), SentAt: l.now}
 	}
-	if err := tx.CreateInBatches(logs, insertBatchSize).Error; err != nil {
+	if err := tx.CreateInBatches(logs, database.BatchSize).Error; err != nil {
 		return nil, fmt.Errorf("insert notification log rows: %w", err)
 	}
 	return dueReleases, nil
@@ -98,10 +99,7 @@ func selectNotifiableGroups(user model.Preferences, groups []release.Group) []re
 }
 
 func excludeLoggedReleases(tx *gorm.DB, dueReleases []dueRelease) ([]dueRelease, error) {
-	userIDs := make([]string, len(dueReleases))
-	for index, due := range dueReleases {
-		userIDs[index] = due.user.UserID
-	}
+	userIDs := sliceutil.Map(dueReleases, func(due dueRelease) string { return due.user.UserID })
 	type logKey struct{ UserID, ReleaseID string }
 	var loggedKeys []logKey
 	if err := tx.Raw(loggedReleasesQuery, slices.Compact(userIDs)).Scan(&loggedKeys).Error; err != nil {

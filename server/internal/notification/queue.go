@@ -7,8 +7,10 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 	"dueout.app/server/internal/release"
+	"dueout.app/server/internal/sliceutil"
 )
 
 const messageBatchSize = 100
@@ -63,10 +65,7 @@ func dequeueBatch(tx *gorm.DB, lastID int64, now time.Time) (deliveries []delive
 }
 
 func buildDeliveries(rows []model.PendingMessage, tokens []model.DeviceToken, now time.Time) []delivery {
-	tokensBySessionID := make(map[string]model.DeviceToken, len(tokens))
-	for _, token := range tokens {
-		tokensBySessionID[token.SessionID] = token
-	}
+	tokensBySessionID := sliceutil.IndexBy(tokens, func(token model.DeviceToken) string { return token.SessionID })
 	var deliveries []delivery
 	for _, row := range rows {
 		if token, hasToken := tokensBySessionID[row.SessionID]; hasToken && now.Before(row.ExpiresAt) {
@@ -90,7 +89,7 @@ func requeueDeliveries(db *gorm.DB, deliveries []delivery) error {
 		rows[index].AttemptCount++
 	}
 	// IGNORE skips the rows of a user who was deleted during the send.
-	if err := db.Clauses(clause.Insert{Modifier: "IGNORE"}).CreateInBatches(rows, insertBatchSize).Error; err != nil {
+	if err := db.Clauses(clause.Insert{Modifier: "IGNORE"}).CreateInBatches(rows, database.BatchSize).Error; err != nil {
 		return fmt.Errorf("requeue %d messages: %w", len(rows), err)
 	}
 	return nil

@@ -8,14 +8,9 @@ import (
 	"dueout.app/server/internal/model"
 )
 
-// kindOrder sorts the groups of one title on one date.
-var kindOrder = []model.ReleaseKind{
-	model.ReleaseKindTheatrical, model.ReleaseKindDigital, model.ReleaseKindEpisode,
-	model.ReleaseKindAlbum, model.ReleaseKindGame, model.ReleaseKindBook,
-}
-
 // Group is the releases of one title, kind and exact date that a user's follows yield.
 type Group struct {
+	// Item has only its ID, Type, Title and UpdatedAt.
 	Item *model.MediaItem
 	Kind model.ReleaseKind
 	Date model.Date
@@ -91,6 +86,6 @@ func compareGroups(a, b Group) int {
 	return cmp.Or(
 		cmp.Compare(a.Date, b.Date),
 		cmp.Compare(a.Item.ID, b.Item.ID),
-		cmp.Compare(slices.Index(kindOrder, a.Kind), slices.Index(kindOrder, b.Kind)),
+		cmp.Compare(slices.Index(model.ReleaseKinds, a.Kind), slices.Index(model.ReleaseKinds, b.Kind)),
 	)
 }

@@ -6,10 +6,10 @@ import (
 
 	"gorm.io/gorm"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
+	"dueout.app/server/internal/sliceutil"
 )
-
-const titleBatchSize = 1000
 
 // titleFollowsQuery pairs each live follow with the titles it covers that have a date in the range,
 // in any region. It only narrows the candidates: listFollowedGroups applies the rule.
@@ -52,20 +52,15 @@ func NewLoader(firstDate, lastDate model.Date) *Loader {
 // LoadGroups returns the groups of each user by user id, ordered by date, title id and kind.
 // It applies the region and time zone of users. Filtering by media type is left to the caller.
 func (l *Loader) LoadGroups(db *gorm.DB, users ...model.Preferences) (map[string][]Group, error) {
-	usersByID := make(map[string]model.Preferences, len(users))
-	userIDs := make([]string, len(users))
-	for index, user := range users {
-		usersByID[user.UserID], userIDs[index] = user, user.UserID
-	}
+	getUserID := func(user model.Preferences) string { return user.UserID }
+	usersByID, userIDs := sliceutil.IndexBy(users, getUserID), sliceutil.Map(users, getUserID)
 	var titleFollows []titleFollow
 	parameters := map[string]any{"userIDs": userIDs, "firstDate": l.firstDate, "lastDate": l.lastDate}
 	if err := db.Raw(titleFollowsQuery, parameters).Scan(&titleFollows).Error; err != nil {
 		return nil, fmt.Errorf("load follows: %w", err)
 	}
-	for mediaItemIDs := range slices.Chunk(l.listUncachedIDs(titleFollows), titleBatchSize) {
-		if err := l.cacheTitles(db, mediaItemIDs); err != nil {
-			return nil, err
-		}
+	if err := l.cacheTitles(db, l.listUncachedIDs(titleFollows)); err != nil {
+		return nil, err
 	}
 
 	followsByKey := map[userTitleKey][]model.Follow{}
@@ -93,27 +88,32 @@ func (l *Loader) listUncachedIDs(titleFollows []titleFollow) []string {
 			mediaItemIDs = append(mediaItemIDs, row.MediaItemID)
 		}
 	}
-	slices.Sort(mediaItemIDs)
-	return slices.Compact(mediaItemIDs)
+	return mediaItemIDs
 }
 
 func (l *Loader) cacheTitles(db *gorm.DB, mediaItemIDs []string) error {
-	var items []*model.MediaItem
-	if err := db.Find(&items, "id IN ?", mediaItemIDs).Error; err != nil {
+	items, err := database.QueryByIDs[*model.MediaItem](db, "SELECT id, type, title, updated_at FROM media_items WHERE id IN ?", mediaItemIDs)
+	if err != nil {
 		return fmt.Errorf("load titles: %w", err)
 	}
-	var releases []model.Release
-	if err := db.Order("media_item_id, position").Find(&releases, "media_item_id IN ?", mediaItemIDs).Error; err != nil {
-		return fmt.Errorf("load releases: %w", err)
-	}
-	releasesByItemID := map[string][]model.Release{}
-	for _, release := range releases {
-		releasesByItemID[release.MediaItemID] = append(releasesByItemID[release.MediaItemID], release)
+	releasesByItemID, err := LoadByItemID(db, mediaItemIDs)
+	if err != nil {
+		return err
 	}
 	for _, item := range items {
 		l.titlesByID[item.ID] = title{item: item, releases: l.selectCandidateReleases(releasesByItemID[item.ID])}
 	}
 	return nil
+}
+
+// LoadByItemID returns the releases of each title, in all regions.
+func LoadByItemID(db *gorm.DB, mediaItemIDs []string) (map[string][]model.Release, error) {
+	releases, err := database.QueryByIDs[model.Release](db,
+		"SELECT * FROM releases WHERE media_item_id IN ? ORDER BY media_item_id, position", mediaItemIDs)
+	if err != nil {
+		return nil, fmt.Errorf("load releases: %w", err)
+	}
+	return sliceutil.GroupBy(releases, func(release model.Release) string { return release.MediaItemID }), nil
 }
 
 // selectCandidateReleases keeps every regional date of each Key that has one in the range,

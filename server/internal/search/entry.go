@@ -4,10 +4,9 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"dueout.app/server/internal/database"
 	"dueout.app/server/internal/model"
 )
-
-const insertRowCount = 2000
 
 // Kind is the media type of a title or the role of a person.
 type Kind string
@@ -39,5 +38,5 @@ func (Entry) TableName() string { return "search_entries" }
 
 // SaveEntries upserts entries in the caller's transaction. Searches reflect them after UpdateIndex.
 func SaveEntries(tx *gorm.DB, entries []Entry) error {
-	return tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(entries, insertRowCount).Error
+	return tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(entries, database.BatchSize).Error
 }

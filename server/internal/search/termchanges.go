@@ -7,6 +7,8 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"dueout.app/server/internal/database"
 )
 
 const deleteRowCount = 500
@@ -64,7 +66,7 @@ func (c *termChanges) saveAll(tx *gorm.DB) error {
 		}
 	}
 	slices.SortFunc(c.added, compareTermKeys)
-	if err := tx.CreateInBatches(c.added, insertRowCount).Error; err != nil {
+	if err := tx.CreateInBatches(c.added, database.BatchSize).Error; err != nil {
 		return err
 	}
 	return addEntryCounts(tx, c.entryCountDeltas)
@@ -91,5 +93,5 @@ func addEntryCounts(tx *gorm.DB, deltas map[string]int) error {
 		}
 	}
 	addition := clause.Assignments(map[string]any{"entry_count": gorm.Expr("entry_count + VALUES(entry_count)")})
-	return tx.Clauses(clause.OnConflict{DoUpdates: addition}).CreateInBatches(rows, insertRowCount).Error
+	return tx.Clauses(clause.OnConflict{DoUpdates: addition}).CreateInBatches(rows, database.BatchSize).Error
 }
