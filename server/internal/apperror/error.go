@@ -22,12 +22,6 @@ func (e *Error) Error() string {
 	return e.Message
 }
 
-// Is matches any Error with the same code.
-func (e *Error) Is(target error) bool {
-	other, ok := target.(*Error)
-	return ok && other.Code == e.Code
-}
-
 // GetCode returns the code in the chain of err, or InternalError when there is none.
 func GetCode(err error) Code {
 	if codedError, ok := errors.AsType[*Error](err); ok {

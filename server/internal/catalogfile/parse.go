@@ -19,9 +19,9 @@ const (
 	MaxProviderNameLength = 200
 	MaxPopularity         = 100
 	MaxOrdinal            = 1_000_000
-	MaxCreditCount        = 1000
-	MaxReleaseCount       = 20_000
-	MaxProviderCount      = 5000
+	maxCreditCount        = 1000
+	maxReleaseCount       = 20_000
+	maxProviderCount      = 5000
 )
 
 var (
@@ -85,9 +85,9 @@ func normalizeItem(record *Record) error {
 		normalizeImageURL("posterUrl", &record.PosterURL),
 		normalizeText("overview", &record.Overview, MaxOverviewLength),
 		normalizeExternalIDs(&record.ExternalIDs),
-		normalizeList("credits", &record.Credits, MaxCreditCount, normalizeCredit),
-		normalizeList("releases", &record.Releases, MaxReleaseCount, normalizeRelease),
-		normalizeList("providers", &record.Providers, MaxProviderCount, normalizeProvider),
+		normalizeList("credits", &record.Credits, maxCreditCount, normalizeCredit),
+		normalizeList("releases", &record.Releases, maxReleaseCount, normalizeRelease),
+		normalizeList("providers", &record.Providers, maxProviderCount, normalizeProvider),
 	)
 }
 

@@ -30,8 +30,8 @@ func (h *handler) LookUpCatalog(c *gin.Context) {
 	}
 	c.JSON(http.StatusOK, openapi.LookupResult{
 		Revision: result.Revision,
-		Items:    sliceutil.Map(result.Items, func(item catalog.Item) openapi.MediaItem { return convertCatalogItem(item, request.Region) }),
-		People:   sliceutil.Map(result.People, convertCatalogPerson),
+		Items:    sliceutil.Map(result.Items, func(item catalog.Item) openapi.MediaItem { return encodeCatalogItem(item, request.Region) }),
+		People:   sliceutil.Map(result.People, encodeCatalogPerson),
 	})
 }
 
@@ -52,10 +52,10 @@ func writeSummaries(c *gin.Context, summaries []catalog.Summary, err error) {
 		writeError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, openapi.EntrySummaryList{Results: sliceutil.Map(summaries, convertCatalogSummary)})
+	c.JSON(http.StatusOK, openapi.EntrySummaryList{Results: sliceutil.Map(summaries, encodeCatalogSummary)})
 }
 
-func convertCatalogSummary(summary catalog.Summary) openapi.EntrySummary {
+func encodeCatalogSummary(summary catalog.Summary) openapi.EntrySummary {
 	return openapi.EntrySummary{
 		ID:                   summary.ID,
 		Type:                 summary.Type,
@@ -68,7 +68,7 @@ func convertCatalogSummary(summary catalog.Summary) openapi.EntrySummary {
 	}
 }
 
-func convertCatalogItem(item catalog.Item, region string) openapi.MediaItem {
+func encodeCatalogItem(item catalog.Item, region string) openapi.MediaItem {
 	return openapi.MediaItem{
 		ID:                   item.ID,
 		Type:                 item.Type,
@@ -77,14 +77,14 @@ func convertCatalogItem(item catalog.Item, region string) openapi.MediaItem {
 		Overview:             item.Overview,
 		ReleaseDate:          item.ReleaseDate,
 		ReleaseDatePrecision: item.ReleaseDatePrecision,
-		Releases:             sliceutil.Map(item.Releases, func(release model.Release) openapi.Release { return convertRelease(release, region) }),
-		Credits:              sliceutil.Map(item.Credits, convertCredit),
+		Releases:             sliceutil.Map(item.Releases, func(release model.Release) openapi.Release { return encodeRelease(release, region) }),
+		Credits:              sliceutil.Map(item.Credits, encodeCredit),
 		ExternalLinks:        openapi.ExternalLinks(item.BuildExternalLinks()),
 		UpdatedAt:            item.UpdatedAt,
 	}
 }
 
-func convertRelease(release model.Release, region string) openapi.Release {
+func encodeRelease(release model.Release, region string) openapi.Release {
 	converted := openapi.Release{
 		Kind:          release.Kind,
 		Date:          release.Date,
@@ -101,12 +101,12 @@ func convertRelease(release model.Release, region string) openapi.Release {
 	return converted
 }
 
-func convertCredit(credit catalog.Credit) openapi.Credit {
+func encodeCredit(credit catalog.Credit) openapi.Credit {
 	return openapi.Credit{
 		PersonID: credit.PersonID, Name: credit.Name, Role: credit.Role, PrimaryRole: credit.PrimaryRole, ImageURL: credit.ImageURL,
 	}
 }
 
-func convertCatalogPerson(person catalog.Person) openapi.Person {
+func encodeCatalogPerson(person catalog.Person) openapi.Person {
 	return openapi.Person{ID: person.ID, Name: person.Name, Role: person.Role, ImageURL: person.ImageURL, WorkIds: person.WorkIDs}
 }

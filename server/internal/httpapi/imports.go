@@ -22,7 +22,7 @@ func (h *handler) StartImport(c *gin.Context) {
 		writeError(c, err)
 		return
 	}
-	c.JSON(http.StatusAccepted, convertImportJob(job))
+	c.JSON(http.StatusAccepted, encodeImportJob(job))
 }
 
 func (h *handler) GetImport(c *gin.Context, jobID openapi.ResourceID) {
@@ -31,7 +31,7 @@ func (h *handler) GetImport(c *gin.Context, jobID openapi.ResourceID) {
 		writeError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, convertImportJob(job))
+	c.JSON(http.StatusOK, encodeImportJob(job))
 }
 
 func (h *handler) FollowImportSelection(c *gin.Context, jobID openapi.ResourceID) {
@@ -47,7 +47,7 @@ func (h *handler) FollowImportSelection(c *gin.Context, jobID openapi.ResourceID
 	c.JSON(http.StatusOK, openapi.ImportSummary(summary))
 }
 
-func convertImportJob(job model.ImportJob) openapi.ImportJob {
+func encodeImportJob(job model.ImportJob) openapi.ImportJob {
 	return openapi.ImportJob{
 		ID:         job.ID,
 		Kind:       job.Kind,
@@ -56,15 +56,15 @@ func convertImportJob(job model.ImportJob) openapi.ImportJob {
 		Added:      job.Added,
 		Skipped:    job.Skipped,
 		Error:      apperror.Code(job.Error),
-		Candidates: sliceutil.Map(job.Candidates, convertImportCandidate),
+		Candidates: sliceutil.Map(job.Candidates, encodeImportCandidate),
 	}
 }
 
-func convertImportCandidate(candidate model.ImportCandidate) openapi.ImportCandidate {
-	return openapi.ImportCandidate{Name: candidate.Name, Status: candidate.Status, Matches: sliceutil.Map(candidate.Matches, convertImportMatch)}
+func encodeImportCandidate(candidate model.ImportCandidate) openapi.ImportCandidate {
+	return openapi.ImportCandidate{Name: candidate.Name, Status: candidate.Status, Matches: sliceutil.Map(candidate.Matches, encodeImportMatch)}
 }
 
-func convertImportMatch(match model.ImportMatch) openapi.ImportMatch {
+func encodeImportMatch(match model.ImportMatch) openapi.ImportMatch {
 	return openapi.ImportMatch{
 		ID:                   match.ID,
 		Title:                match.Title,

@@ -17,11 +17,11 @@ func (h *handler) GetConfig(c *gin.Context) {
 	c.JSON(http.StatusOK, openapi.PublicConfig{SignInProviders: providers})
 }
 
-func (h *handler) StartOIDCAuthorization(c *gin.Context, providerID string, params openapi.StartOIDCAuthorizationParams) {
+func (h *handler) StartOIDCAuthorization(c *gin.Context, providerID string, parameters openapi.StartOIDCAuthorizationParams) {
 	location, err := h.Auth.StartAuthorization(c.Request.Context(), providerID, auth.AppAuthorization{
-		State:         params.State,
-		CodeChallenge: params.CodeChallenge,
-		RedirectURI:   params.RedirectURI,
+		State:         parameters.State,
+		CodeChallenge: parameters.CodeChallenge,
+		RedirectURI:   parameters.RedirectURI,
 	})
 	if err != nil {
 		writeError(c, err)
@@ -30,8 +30,8 @@ func (h *handler) StartOIDCAuthorization(c *gin.Context, providerID string, para
 	c.Redirect(http.StatusFound, location)
 }
 
-func (h *handler) ReceiveOIDCCallback(c *gin.Context, providerID string, params openapi.ReceiveOIDCCallbackParams) {
-	h.completeAuthorization(c, providerID, auth.ProviderCallback{State: params.State, Code: params.Code, Error: params.Error})
+func (h *handler) ReceiveOIDCCallback(c *gin.Context, providerID string, parameters openapi.ReceiveOIDCCallbackParams) {
+	h.completeAuthorization(c, providerID, auth.ProviderCallback{State: parameters.State, Code: parameters.Code, Error: parameters.Error})
 }
 
 func (h *handler) ReceiveOIDCFormCallback(c *gin.Context, providerID string) {

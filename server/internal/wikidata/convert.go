@@ -113,7 +113,7 @@ func (c *conversion) countSkipped(cause SkipCause, count int) {
 // forEachEntity visits the latest revision of each entity in file, by ascending id.
 func (c *conversion) forEachEntity(ctx context.Context, file *sortedFile[entity], visit func(entity) error) error {
 	return file.forEachGroup(ctx, func(revisions []entity) error {
-		c.countSkipped(SkipDuplicateID, len(revisions)-1)
+		c.countSkipped(skipDuplicateID, len(revisions)-1)
 		return visit(slices.MaxFunc(revisions, func(a, b entity) int { return cmp.Compare(a.Revision, b.Revision) }))
 	})
 }

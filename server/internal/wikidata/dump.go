@@ -23,10 +23,10 @@ const (
 )
 
 var (
-	// ErrTruncated reports input that ends before the dump does.
-	ErrTruncated = errors.New("truncated dump")
-	// ErrInvalidLayout reports input that is not "[", one entity per line, and "]".
-	ErrInvalidLayout = errors.New("not a Wikidata JSON dump")
+	// errTruncated reports input that ends before the dump does.
+	errTruncated = errors.New("truncated dump")
+	// errInvalidLayout reports input that is not "[", one entity per line, and "]".
+	errInvalidLayout = errors.New("not a Wikidata JSON dump")
 )
 
 // forEachEntityLine calls visit concurrently with the JSON of each entity in input.
@@ -114,15 +114,15 @@ func (r *dumpReader) readBatch() ([]string, error) {
 		switch {
 		case line == "":
 		case r.hasClosingBracket:
-			return nil, fmt.Errorf(`%w: line %d follows the closing "]"`, ErrInvalidLayout, r.lineNumber)
+			return nil, fmt.Errorf(`%w: line %d follows the closing "]"`, errInvalidLayout, r.lineNumber)
 		case !r.hasOpeningBracket && line != "[":
 			return nil, fmt.Errorf(`%w: line %d starts with %.16q: expected "[" alone, then one entity per line, in UTF-8, plain or gzip`,
-				ErrInvalidLayout, r.lineNumber, line)
+				errInvalidLayout, r.lineNumber, line)
 		case !r.hasOpeningBracket:
 			r.hasOpeningBracket = true
 		// As the last line, "{" is a truncated entity instead.
 		case line == "{" && r.scanner.Scan():
-			return nil, fmt.Errorf("%w: the entity at line %d spans several lines: expected one entity per line", ErrInvalidLayout, r.lineNumber)
+			return nil, fmt.Errorf("%w: the entity at line %d spans several lines: expected one entity per line", errInvalidLayout, r.lineNumber)
 		case line == "]":
 			r.hasClosingBracket = true
 		default:
@@ -138,7 +138,7 @@ func (r *dumpReader) checkEnd() error {
 		return describeReadError(err, r.lineNumber)
 	}
 	if !r.hasClosingBracket {
-		return fmt.Errorf(`%w: the input ends after %d lines without the closing "]"`, ErrTruncated, r.lineNumber)
+		return fmt.Errorf(`%w: the input ends after %d lines without the closing "]"`, errTruncated, r.lineNumber)
 	}
 	return nil
 }
@@ -146,9 +146,9 @@ func (r *dumpReader) checkEnd() error {
 func describeReadError(err error, lineCount int) error {
 	switch {
 	case errors.Is(err, io.ErrUnexpectedEOF):
-		return fmt.Errorf("%w: the gzip stream ends unexpectedly after %d lines", ErrTruncated, lineCount)
+		return fmt.Errorf("%w: the gzip stream ends unexpectedly after %d lines", errTruncated, lineCount)
 	case errors.Is(err, bufio.ErrTooLong):
-		return fmt.Errorf("%w: line %d exceeds %d MiB: expected one entity per line", ErrInvalidLayout, lineCount+1, maxLineSize>>20)
+		return fmt.Errorf("%w: line %d exceeds %d MiB: expected one entity per line", errInvalidLayout, lineCount+1, maxLineSize>>20)
 	default:
 		return fmt.Errorf("read dump after line %d: %w", lineCount, err)
 	}

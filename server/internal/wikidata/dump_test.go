@@ -49,7 +49,7 @@ func TestConvertRejectsEveryTruncationAndWritesNothing(t *testing.T) {
 
 				_, err := Convert(t.Context(), strings.NewReader(dump[:length]), &output, Options{})
 
-				require.ErrorIs(t, err, ErrTruncated, "length %d", length)
+				require.ErrorIs(t, err, errTruncated, "length %d", length)
 				require.Empty(t, output.String(), "length %d", length)
 			}
 		})

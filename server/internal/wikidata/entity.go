@@ -62,22 +62,22 @@ type membership struct {
 // parseEntity returns the entity of one dump line, or the cause for which it is skipped.
 func parseEntity(line string) (entity, SkipCause) {
 	if strings.Count(line, "{")+strings.Count(line, "[") > maxContainerCount {
-		return entity{}, SkipTooComplex
+		return entity{}, skipTooComplex
 	}
 	document := gjson.Parse(line)
 	if !document.IsObject() || !gjson.Valid(line) {
-		return entity{}, SkipInvalidJSON
+		return entity{}, skipInvalidJSON
 	}
 	if entityType := document.Get("type").Str; entityType != "" && entityType != "item" {
-		return entity{}, SkipOtherClass
+		return entity{}, skipOtherClass
 	}
 	id := parseEntityID(document.Get("id").Str)
 	if id == 0 {
-		return entity{}, SkipInvalidID
+		return entity{}, skipInvalidID
 	}
 	kind, isNeeded := classifyEntity(document)
 	if !isNeeded {
-		return entity{}, SkipOtherClass
+		return entity{}, skipOtherClass
 	}
 
 	fields := document.Map()
@@ -92,7 +92,7 @@ func parseEntity(line string) (entity, SkipCause) {
 	case kindPerson:
 	case kindCountry:
 		if parsed.CountryCode = entityClaims.findString(propertyCountryCode, countryCodePattern); parsed.CountryCode == "" {
-			return entity{}, SkipOtherClass
+			return entity{}, skipOtherClass
 		}
 	case kindSeason:
 		parsed.Series = entityClaims.listMemberships(propertySeries)

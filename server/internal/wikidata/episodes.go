@@ -22,9 +22,9 @@ func (c *conversion) groupEpisodesByShow(ctx context.Context) error {
 		numbered.Dates = selectReleaseDates(episode.Dates, c.regions)
 		switch {
 		case showID == 0:
-			c.countSkipped(SkipEpisodeWithNoShow, 1)
+			c.countSkipped(skipEpisodeWithNoShow, 1)
 		case len(numbered.Dates) == 0:
-			c.countSkipped(SkipUndatedEpisode, 1)
+			c.countSkipped(skipUndatedEpisode, 1)
 		default:
 			return c.episodesByShow.addValue(showID, numbered)
 		}

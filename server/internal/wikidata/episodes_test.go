@@ -107,21 +107,21 @@ func TestConvertKeepsLatestOfEpisodesWithEqualNumbers(t *testing.T) {
 	)
 
 	require.Equal(t, []string{"S1 E1 2027-03-26 day"}, formatReleases(result.records[0]))
-	require.Equal(t, map[SkipCause]int{SkipAmbiguousEpisode: 1}, result.summary.SkippedCounts)
+	require.Equal(t, map[SkipCause]int{skipAmbiguousEpisode: 1}, result.summary.SkippedCounts)
 }
 
 func TestConvertSkipsUndatedEpisode(t *testing.T) {
 	result := convertEntities(t, buildShow("2027-03-19"), buildSeason("1"), buildEpisode(10, "1"))
 
 	require.Equal(t, []string{"2027-03-19 day"}, formatReleases(result.records[0]))
-	require.Equal(t, map[SkipCause]int{SkipUndatedEpisode: 1}, result.summary.SkippedCounts)
+	require.Equal(t, map[SkipCause]int{skipUndatedEpisode: 1}, result.summary.SkippedCounts)
 }
 
 func TestConvertSkipsEpisodeOfAbsentShow(t *testing.T) {
 	result := convertEntities(t, buildSeason("1"), buildEpisode(10, "1", buildDateClaim("2027-03-19")))
 
 	require.Empty(t, result.records)
-	require.Equal(t, map[SkipCause]int{SkipEpisodeWithNoShow: 1}, result.summary.SkippedCounts)
+	require.Equal(t, map[SkipCause]int{skipEpisodeWithNoShow: 1}, result.summary.SkippedCounts)
 }
 
 func TestConvertKeepsOldShowOnlyWithEpisodeAfterReleasedAfter(t *testing.T) {

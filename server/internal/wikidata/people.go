@@ -50,7 +50,7 @@ func (c *conversion) writePeople(ctx context.Context) error {
 
 func buildPersonRecord(person entity, credits []personCredit) (catalogfile.Record, SkipCause) {
 	if !slices.ContainsFunc(credits, func(candidate personCredit) bool { return candidate.IsTitleConverted }) {
-		return catalogfile.Record{}, SkipUncreditedPerson
+		return catalogfile.Record{}, skipUncreditedPerson
 	}
 	record := catalogfile.Record{
 		ID:         formatCatalogID(person.ID),

@@ -92,5 +92,5 @@ func TestConvertOmitsPersonWhoseTitlesAreAllOmitted(t *testing.T) {
 	result := convertDump(t, dump, Options{ReleasedAfter: "2026-01-01"})
 
 	require.Empty(t, result.records)
-	require.Equal(t, map[SkipCause]int{SkipReleasedEarlier: 1, SkipUncreditedPerson: 1}, result.summary.SkippedCounts)
+	require.Equal(t, map[SkipCause]int{skipReleasedEarlier: 1, skipUncreditedPerson: 1}, result.summary.SkippedCounts)
 }

@@ -19,13 +19,13 @@ func computePopularity(sitelinkCount int) float32 {
 // checkRecord returns the cause for which the importer would reject record.
 func checkRecord(record catalogfile.Record) SkipCause {
 	if record.Title == "" && record.Name == "" {
-		return SkipNoLabel
+		return skipNoLabel
 	}
 	if _, err := catalogfile.NormalizeRecord(record); err != nil {
-		return SkipInvalidRecord
+		return skipInvalidRecord
 	}
 	if line, err := json.Marshal(record); err != nil || len(line) >= catalogfile.MaxLineBytes {
-		return SkipInvalidRecord
+		return skipInvalidRecord
 	}
 	return notSkipped
 }

@@ -9,18 +9,18 @@ type SkipCause string
 const (
 	notSkipped SkipCause = ""
 
-	SkipInvalidJSON       SkipCause = "malformed: invalid JSON"
-	SkipInvalidID         SkipCause = "malformed: invalid id"
-	SkipTooComplex        SkipCause = "malformed: too many objects and arrays"
-	SkipOtherClass        SkipCause = "not a title, episode or person"
-	SkipDuplicateID       SkipCause = "duplicate id"
-	SkipNoLabel           SkipCause = "no label"
-	SkipInvalidRecord     SkipCause = "rejected by catalog validation"
-	SkipReleasedEarlier   SkipCause = "title with no release after the given date"
-	SkipUncreditedPerson  SkipCause = "person without a converted title"
-	SkipUndatedEpisode    SkipCause = "episode without a date"
-	SkipAmbiguousEpisode  SkipCause = "episode without a distinct number"
-	SkipEpisodeWithNoShow SkipCause = "episode without a converted show"
+	skipInvalidJSON       SkipCause = "malformed: invalid JSON"
+	skipInvalidID         SkipCause = "malformed: invalid id"
+	skipTooComplex        SkipCause = "malformed: too many objects and arrays"
+	skipOtherClass        SkipCause = "not a title, episode or person"
+	skipDuplicateID       SkipCause = "duplicate id"
+	skipNoLabel           SkipCause = "no label"
+	skipInvalidRecord     SkipCause = "rejected by catalog validation"
+	skipReleasedEarlier   SkipCause = "title with no release after the given date"
+	skipUncreditedPerson  SkipCause = "person without a converted title"
+	skipUndatedEpisode    SkipCause = "episode without a date"
+	skipAmbiguousEpisode  SkipCause = "episode without a distinct number"
+	skipEpisodeWithNoShow SkipCause = "episode without a converted show"
 )
 
 // Summary counts each entity of the input exactly once.

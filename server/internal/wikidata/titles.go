@@ -27,11 +27,11 @@ func (c *conversion) buildTitleRecords(ctx context.Context) error {
 		}
 		if cause != notSkipped {
 			c.countSkipped(cause, 1)
-			c.countSkipped(SkipEpisodeWithNoShow, len(allEpisodes))
+			c.countSkipped(skipEpisodeWithNoShow, len(allEpisodes))
 			return nil
 		}
 		c.summary.EpisodeCount += len(episodes)
-		c.countSkipped(SkipAmbiguousEpisode, len(allEpisodes)-len(episodes))
+		c.countSkipped(skipAmbiguousEpisode, len(allEpisodes)-len(episodes))
 		return c.titleRecords.addValue(title.ID, record)
 	})
 }
@@ -53,7 +53,7 @@ func (c *conversion) buildTitleRecord(title entity, episodes []numberedEpisode) 
 	}
 	if periods := listPeriods(title, dates, episodes); len(periods) > 0 {
 		if slices.MaxFunc(periods, comparePeriods).End <= c.options.ReleasedAfter {
-			return record, SkipReleasedEarlier
+			return record, skipReleasedEarlier
 		}
 		first := slices.MinFunc(periods, comparePeriods)
 		record.ReleaseDate, record.ReleaseDatePrecision = first.Start, first.Precision

@@ -126,7 +126,7 @@ func TestConvertKeepsLatestRevisionOfRepeatedEntity(t *testing.T) {
 
 	require.Len(t, result.records, 1)
 	require.Equal(t, "Newer", result.records[0].Title)
-	require.Equal(t, map[SkipCause]int{SkipDuplicateID: 2}, result.summary.SkippedCounts)
+	require.Equal(t, map[SkipCause]int{skipDuplicateID: 2}, result.summary.SkippedCounts)
 }
 
 func TestConvertCountsSkippedEntityByCause(t *testing.T) {
@@ -134,17 +134,17 @@ func TestConvertCountsSkippedEntityByCause(t *testing.T) {
 		entity   any
 		expected SkipCause
 	}{
-		"cut JSON":          {`{"type":"item","id":"Q1","labels":{`, SkipInvalidJSON},
-		"not an object":     {`"Q1"`, SkipInvalidJSON},
-		"no id":             {`{"type":"item"}`, SkipInvalidID},
-		"id out of range":   {`{"type":"item","id":"Q99999999999999999999"}`, SkipInvalidID},
-		"deep nesting":      {`{"claims":` + strings.Repeat("[", 10_000_000), SkipTooComplex},
-		"property":          {`{"type":"property","id":"P31"}`, SkipOtherClass},
-		"no claims":         {`{"type":"item","id":"Q1","labels":[],"claims":[]}`, SkipOtherClass},
-		"other class":       {buildEntity(1, classArticle), SkipOtherClass},
-		"no label":          {buildEntity(1, classFilm).withLabels(), SkipNoLabel},
-		"label over limit":  {buildEntity(1, classFilm).withLabels("en", strings.Repeat("a", 501)), SkipInvalidRecord},
-		"uncredited person": {buildEntity(1, classHuman), SkipUncreditedPerson},
+		"cut JSON":          {`{"type":"item","id":"Q1","labels":{`, skipInvalidJSON},
+		"not an object":     {`"Q1"`, skipInvalidJSON},
+		"no id":             {`{"type":"item"}`, skipInvalidID},
+		"id out of range":   {`{"type":"item","id":"Q99999999999999999999"}`, skipInvalidID},
+		"deep nesting":      {`{"claims":` + strings.Repeat("[", 10_000_000), skipTooComplex},
+		"property":          {`{"type":"property","id":"P31"}`, skipOtherClass},
+		"no claims":         {`{"type":"item","id":"Q1","labels":[],"claims":[]}`, skipOtherClass},
+		"other class":       {buildEntity(1, classArticle), skipOtherClass},
+		"no label":          {buildEntity(1, classFilm).withLabels(), skipNoLabel},
+		"label over limit":  {buildEntity(1, classFilm).withLabels("en", strings.Repeat("a", 501)), skipInvalidRecord},
+		"uncredited person": {buildEntity(1, classHuman), skipUncreditedPerson},
 	} {
 		t.Run(name, func(t *testing.T) {
 			result := convertEntities(t, testCase.entity, buildEntity(2, classFilm))
@@ -175,7 +175,7 @@ func TestConvertAppliesReleasedAfter(t *testing.T) {
 			result := convertDump(t, buildDump(buildEntity(1, classBook, testCase.dates...)), Options{ReleasedAfter: "2027-06-15"})
 
 			require.Len(t, result.records, testCase.expectedRecordCount)
-			require.Equal(t, 1-testCase.expectedRecordCount, result.summary.SkippedCounts[SkipReleasedEarlier])
+			require.Equal(t, 1-testCase.expectedRecordCount, result.summary.SkippedCounts[skipReleasedEarlier])
 		})
 	}
 }
