@@ -80,8 +80,10 @@ export const shadows = {
 };
 
 export const gradients = {
-  artworkScrim: ['rgba(20, 12, 24, 0.38)', 'rgba(20, 12, 24, 0.84)'],
-  barScrim: ['rgba(20, 12, 24, 0.66)', 'rgba(20, 12, 24, 0.66)'],
+  /** Lighter at the top, where Detail has no text. */
+  headerScrim: ['rgba(20, 12, 24, 0.38)', 'rgba(20, 12, 24, 0.84)'],
+  /** Keeps white text at 4.5:1 even over a white poster. */
+  artworkScrim: ['rgba(20, 12, 24, 0.58)', 'rgba(20, 12, 24, 0.7)'],
   premium: ['#3D0F3A', '#5B1A57', '#A8386B'],
 } as const;
 

@@ -59,7 +59,7 @@ function OneColumnLayout({ entry, contextType, subtitle, children }: DetailLayou
   return (
     <View style={[styles.screen, { marginLeft: left, marginRight: right }]}>
       <View style={[styles.backdrop, { height: headerHeight + BACKDROP_OVERLAP }]}>
-        <ArtworkBackdrop subject={entry} />
+        <ArtworkBackdrop subject={entry} scrim="headerScrim" />
       </View>
       <DetailTopBar entry={entry} contextType={contextType} hasTitle={isTitleScrolledAway} />
       <ScrollView
@@ -86,7 +86,7 @@ function TwoColumnLayout({ entry, contextType, subtitle, children }: DetailLayou
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.columns, { paddingLeft: left, paddingRight: right + 24 }]}>
-      <ArtworkBackdrop subject={entry} />
+      <ArtworkBackdrop subject={entry} scrim="headerScrim" />
       <View style={styles.headerColumn}>
         <DetailTopBar entry={entry} contextType={contextType} />
         <ScrollView

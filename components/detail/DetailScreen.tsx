@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '@/components/navigation/BackHeader';
@@ -18,7 +18,8 @@ import { TitleDetail } from './TitleDetail';
 import { useEntryLookup } from './useEntryLookup';
 
 export function DetailScreen() {
-  const params = useLocalSearchParams<{ id: string; contextType?: string }>();
+  // useLocalSearchParams would decode the id a second time.
+  const params = useRoute().params as { id: string; contextType?: string };
   if (!isCatalogId(params.id)) return <UnknownLinkScreen />;
   return (
     <EntryDetail

@@ -30,7 +30,7 @@ export function DetailTopBar({ entry, contextType, hasTitle }: DetailTopBarProps
           entering={FadeIn.duration(150)}
           style={[StyleSheet.absoluteFill, styles.titleLayer, { paddingTop: top }]}
         >
-          <ArtworkBackdrop subject={entry} scrim="barScrim" />
+          <ArtworkBackdrop subject={entry} />
           <AppText
             variant="section"
             color="onArtwork"

@@ -9,8 +9,7 @@ import { type ArtworkSubject, CoverGradient } from './GeneratedCover';
 
 interface ArtworkBackdropProps {
   subject: ArtworkSubject;
-  /** `barScrim` is even, for a strip too short for a gradient. */
-  scrim?: 'artworkScrim' | 'barScrim';
+  scrim?: 'artworkScrim' | 'headerScrim';
 }
 
 /** Fills its parent with blurred artwork, dark enough for white text. */

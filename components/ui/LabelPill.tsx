@@ -16,7 +16,7 @@ interface LabelPillProps {
 export function LabelPill({ icon, label, color }: LabelPillProps) {
   const palette = usePalette();
   const backgroundColor =
-    color === 'onArtwork' ? overlayColors.lightControl : getTint(palette, color);
+    color === 'onArtwork' ? overlayColors.darkControl : getTint(palette, color);
   return (
     <View style={[styles.pill, { backgroundColor }]}>
       <Icon name={icon} size={12} color={color} />
