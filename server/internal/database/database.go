@@ -5,14 +5,12 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
-	"database/sql/driver"
 	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"net/url"
 	"regexp"
-	"slices"
 	"strings"
 	"time"
 
@@ -31,14 +29,6 @@ const (
 )
 
 var databaseNamePattern = regexp.MustCompile(`^[\w-]{1,64}$`)
-
-var connectionErrors = []error{
-	driver.ErrBadConn,
-	mysql.ErrInvalidConn,
-	&mysql.MySQLError{Number: 1040}, // ER_CON_COUNT_ERROR
-	&mysql.MySQLError{Number: 1053}, // ER_SERVER_SHUTDOWN
-	&mysql.MySQLError{Number: 1927}, // MariaDB's ER_CONNECTION_KILLED
-}
 
 // Open connects to the database at databaseURL (mysql://user:password@host:port/name).
 func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
@@ -68,12 +58,6 @@ func Close(db *gorm.DB) {
 // Ping checks that the database answers.
 func Ping(ctx context.Context, db *gorm.DB) error {
 	return db.WithContext(ctx).Exec("DO 1").Error
-}
-
-// IsUnavailable reports whether err means that the database could not be reached or ended the connection.
-func IsUnavailable(err error) bool {
-	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isNetworkError || slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
 }
 
 func parseURL(databaseURL string) (*mysql.Config, error) {
@@ -115,6 +99,9 @@ func openPool(ctx context.Context, driverConfig *mysql.Config) (*sql.DB, error) 
 	defer cancel()
 	if err := pool.PingContext(ctx); err != nil {
 		_ = pool.Close()
+		if errors.Is(err, errUnknownDatabase) {
+			return nil, fmt.Errorf("the database %q does not exist at %s: run `dueout migrate`", driverConfig.DBName, driverConfig.Addr)
+		}
 		return nil, fmt.Errorf("cannot connect to MySQL at %s (start it, or set DATABASE_URL): %w", driverConfig.Addr, err)
 	}
 	return pool, nil

@@ -16,6 +16,12 @@ func TestMigratedDatabasePassesSchemaCheck(t *testing.T) {
 	require.NoError(t, database.CheckSchema(t.Context(), testdb.Open(t)))
 }
 
+func TestOpenNamesMigrateCommandWhenDatabaseIsAbsent(t *testing.T) {
+	_, err := database.Open(t.Context(), testdb.BuildUniqueURL())
+
+	require.ErrorContains(t, err, "run `dueout migrate`")
+}
+
 func TestCheckSchemaFailsWithPendingMigration(t *testing.T) {
 	databaseURL := testdb.BuildUniqueURL()
 	t.Cleanup(func() { require.NoError(t, database.Drop(context.WithoutCancel(t.Context()), databaseURL)) })

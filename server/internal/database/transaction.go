@@ -4,11 +4,7 @@ import (
 	"context"
 	"database/sql/driver"
 	"errors"
-
-	"github.com/go-sql-driver/mysql"
 )
-
-var errDeadlock = &mysql.MySQLError{Number: 1213}
 
 // readCommittedConnector sets every connection to READ COMMITTED. Under REPEATABLE READ, a SELECT
 // before a row lock would make later reads stale, and gap locks would deadlock concurrent inserts.
