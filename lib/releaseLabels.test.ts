@@ -46,7 +46,7 @@ it.each([
 it.each([
   ['2027-01-08', 'day', 'Out today'],
   ['2027-02-12', 'day', 'Feb 12 · in 35 days'],
-  ['2021-10-22', 'day', 'Oct 22, 2021'],
+  ['2021-10-22', 'day', '2021'],
   ['2027-06-01', 'month', 'June 2027'],
   [undefined, 'unknown', 'Date not announced'],
 ] as const)(

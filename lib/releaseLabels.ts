@@ -80,15 +80,13 @@ export function describeDateChange(
   });
 }
 
-/** Returns "Out today", "Feb 12 · in 35 days", or the date of a title that is out. */
+/** Returns "Out today", "Feb 12 · in 35 days", or the year of a title that is out. */
 export function describeItemTiming(item: MediaItem, today: CalendarDate): string {
   const release = getNextRelease(item, today);
-  const dateText = formatReleaseDate(
-    release ?? { date: item.releaseDate, precision: item.releaseDatePrecision },
-    today,
-    'short',
-  );
-  if (!release || !hasExactDate(release)) return dateText;
+  if (!release) return formatEntryDate(item, today);
+
+  const dateText = formatReleaseDate(release, today, 'short');
+  if (!hasExactDate(release)) return dateText;
 
   const count = countDaysBetween(today, release.periodEnd);
   return count === 0
