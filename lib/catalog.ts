@@ -29,7 +29,7 @@ export function isCatalogId(text: string): boolean {
 }
 
 export function listWorks(person: Person, catalog: Pick<Catalog, 'itemsById'>): MediaItem[] {
-  return person.workIds.flatMap((id) => catalog.itemsById[id] ?? []);
+  return person.workIds.map((id) => catalog.itemsById[id]).filter((work) => work !== undefined);
 }
 
 /** Lists the type of a title, or the types that a person works in, the usual one first. */

@@ -5,6 +5,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
+import { memoize } from 'es-toolkit';
 
 import type { CalendarDate, DatePrecision } from './api.gen';
 
@@ -50,6 +51,8 @@ export function getPeriodEnd(
 ): CalendarDate {
   if (!date) return MAX_DATE;
   if (precision === 'year') return `${getYear(date)}-12-31`;
-  if (precision === 'month') return getLocalDate(lastDayOfMonth(parseISO(date)));
+  if (precision === 'month') return getMonthEnd(date);
   return date;
 }
+
+const getMonthEnd = memoize((date: CalendarDate) => getLocalDate(lastDayOfMonth(parseISO(date))));

@@ -78,10 +78,12 @@ function collapseShows(releases: FollowedRelease[]): FeedRelease[] {
   const rowsByShowId = new Map<string, { laterDateCount: number }>();
   for (const followed of releases) {
     const { kind, item } = followed.release;
-    const showRow = rowsByShowId.get(item.id);
     if (kind !== 'episode') {
       rows.push(followed);
-    } else if (showRow) {
+      continue;
+    }
+    const showRow = rowsByShowId.get(item.id);
+    if (showRow) {
       showRow.laterDateCount += 1;
     } else {
       const row = { laterDateCount: 0, ...followed };

@@ -1,4 +1,6 @@
-import type { Person } from './api.gen';
+import { groupBy } from 'es-toolkit';
+
+import type { MediaItem, Person } from './api.gen';
 import { type Catalog, listWorks } from './catalog';
 import { getLocalDate } from './dates';
 import type { Follow } from './follows';
@@ -20,19 +22,24 @@ export function listFollowedReleases(
   catalog: Catalog,
 ): FollowedRelease[] {
   const followedIds = new Set(liveFollows.map((follow) => follow.targetId));
-  const followedByRelease = new Map<ReleaseGroup, FollowedRelease>();
+  const titleReleases: FollowedRelease[] = [];
+  const personReleases = new Map<ReleaseGroup, FollowedRelease>();
 
-  function addRelease(release: ReleaseGroup, follow: Follow, viaPerson?: Person) {
-    const existing = followedByRelease.get(release);
-    if (existing) existing.isMuted &&= !follow.notify;
-    else followedByRelease.set(release, { release, viaPerson, isMuted: !follow.notify });
+  function addTitleReleases(item: MediaItem, follow: Follow) {
+    for (const release of listReleaseGroups(item))
+      titleReleases.push({ release, viaPerson: undefined, isMuted: !follow.notify });
   }
 
   function addPersonReleases(person: Person, follow: Follow) {
     const followDate = getLocalDate(follow.createdAt);
-    const works = listWorks(person, catalog).filter((work) => !followedIds.has(work.id));
-    for (const release of works.flatMap((work) => listReleaseGroups(work))) {
-      if (release.date && release.periodEnd >= followDate) addRelease(release, follow, person);
+    for (const work of listWorks(person, catalog)) {
+      if (followedIds.has(work.id)) continue;
+      for (const release of listReleaseGroups(work)) {
+        if (!release.date || release.periodEnd < followDate) continue;
+        const existing = personReleases.get(release);
+        if (existing) existing.isMuted &&= !follow.notify;
+        else personReleases.set(release, { release, viaPerson: person, isMuted: !follow.notify });
+      }
     }
   }
 
@@ -40,9 +47,20 @@ export function listFollowedReleases(
     if (follow.state !== 'active') continue;
     const item = catalog.itemsById[follow.targetId];
     const person = catalog.peopleById[follow.targetId];
-    if (item) listReleaseGroups(item).forEach((release) => addRelease(release, follow));
+    if (item) addTitleReleases(item, follow);
     if (person) addPersonReleases(person, follow);
   }
 
-  return [...followedByRelease.values()].sort((a, b) => compareReleaseGroups(a.release, b.release));
+  return sortReleases([...titleReleases, ...personReleases.values()]);
+}
+
+/** Sorting each date on its own takes a fraction of the comparisons of one sort. */
+function sortReleases(releases: FollowedRelease[]): FollowedRelease[] {
+  const releasesByDate = groupBy(releases, ({ release }) => release.periodEnd);
+  const sorted: FollowedRelease[] = [];
+  for (const date of Object.keys(releasesByDate).sort()) {
+    const dateReleases = releasesByDate[date] ?? [];
+    sorted.push(...dateReleases.sort((a, b) => compareReleaseGroups(a.release, b.release)));
+  }
+  return sorted;
 }

@@ -1,5 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { MEDIA_TYPES } from '@/constants/media';
 
 import type { CalendarDate, MediaItem, Release, ReleaseKind } from './api.gen';
@@ -27,25 +25,52 @@ export interface ReleaseGroup extends Release {
   releases: Release[];
 }
 
-/** Memoized by `item`, so a row's props keep their identity until the catalog changes that title. */
-export const listReleaseGroups = weakMapMemoize((item: MediaItem): ReleaseGroup[] => {
-  const groupsById = new Map<string, ReleaseGroup>();
-  for (const release of item.releases) {
-    const id = getGroupId(item, release);
-    const group = groupsById.get(id);
-    if (group) {
-      group.releases.push(release);
-    } else {
-      const periodEnd = getPeriodEnd(release.date, release.precision);
-      groupsById.set(id, { id, item, periodEnd, releases: [release], ...release });
-    }
-  }
-  return [...groupsById.values()].sort(compareReleaseGroups);
-});
+const groupsByItem = new WeakMap<MediaItem, ReleaseGroup[]>();
 
-function getGroupId(item: MediaItem, { kind, date = '', precision }: Release): string {
-  const id = `${item.id}/${kind}/${date}`;
-  return precision === 'day' ? id : `${id}/${precision}`;
+/** Memoized by `item`, so a row's props keep their identity until the catalog changes that title. */
+export function listReleaseGroups(item: MediaItem): ReleaseGroup[] {
+  let groups = groupsByItem.get(item);
+  if (!groups) {
+    groups = groupReleases(item);
+    groupsByItem.set(item, groups);
+  }
+  return groups;
+}
+
+function groupReleases(item: MediaItem): ReleaseGroup[] {
+  const unmergedGroups = item.releases.map((release) => createGroup(item, release));
+  if (unmergedGroups.length === 1) return unmergedGroups;
+
+  // `item.releases` is in date order and the sort is stable, so the releases of a group are adjacent.
+  const groups: ReleaseGroup[] = [];
+  for (const group of unmergedGroups.sort(compareReleaseGroups)) {
+    const previous = groups.at(-1);
+    const isSameGroup = previous?.periodEnd === group.periodEnd && previous.id === group.id;
+    if (isSameGroup) previous.releases.push(...group.releases);
+    else groups.push(group);
+  }
+  return groups;
+}
+
+/** Names each field: a spread gives the groups many object shapes, which slows every pass over them. */
+function createGroup(item: MediaItem, release: Release): ReleaseGroup {
+  const { kind, date, precision } = release;
+  const id = `${item.id}/${kind}/${date ?? ''}`;
+  return {
+    id: precision === 'day' ? id : `${id}/${precision}`,
+    item,
+    periodEnd: getPeriodEnd(date, precision),
+    releases: [release],
+    kind,
+    date,
+    precision,
+    season: release.season,
+    episode: release.episode,
+    title: release.title,
+    fallbackRegion: release.fallbackRegion,
+    previousDate: release.previousDate,
+    dateChangedOn: release.dateChangedOn,
+  } satisfies Record<keyof ReleaseGroup, unknown>;
 }
 
 /** Orders by date, media type, title and kind. Undated releases come last. */

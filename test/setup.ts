@@ -1,5 +1,4 @@
 import { globalAgent } from 'node:http';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import '@/locales/i18n';
 
@@ -14,8 +13,8 @@ jest.mock('expo-localization', () => ({
   ]),
 }));
 
-// Redux Toolkit notifies subscribers in an animation frame, which must not outlive the test environment.
-afterAll(() => delay(10));
+// The preset's version throws once the test file has ended, and Redux Toolkit can still request a frame.
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 0);
 
 // Otherwise each test file's copy of axios adds its listeners to the same keep-alive sockets.
 afterAll(() => globalAgent.destroy());

@@ -21,9 +21,12 @@ export function isApiError(value: unknown): value is ApiError {
   );
 }
 
+/** Clearing the local data resets RTK Query, which aborts the requests in flight. */
+export function isAbortError(error: unknown): boolean {
+  return isPlainObject(error) && error.name === 'AbortError';
+}
+
 /** For background work: the state still holds what failed, so a later run retries it. */
 export function ignoreApiError(error: unknown): void {
-  // Sign-out resets RTK Query, which aborts the requests in flight.
-  const isAborted = isPlainObject(error) && error.name === 'AbortError';
-  if (!isApiError(error) && !isAborted) throw error;
+  if (!isApiError(error) && !isAbortError(error)) throw error;
 }

@@ -26,23 +26,25 @@ const initialState: CatalogState = {
   recentlyViewedIds: [],
 };
 
+type Lookup = LookupResult & { ids: string[]; region: string };
+
+function saveLookup(state: CatalogState, { items, people, ids, region, revision }: Lookup) {
+  for (const item of items) state.itemsById[item.id] = item;
+  for (const person of people) state.peopleById[person.id] = person;
+  // A person's works are stamped too, because they replace what was cached for another region.
+  for (const id of new Set([...ids, ...items.map((item) => item.id)])) {
+    const version = state.versionsById[id];
+    if (version?.region !== region || version.revision !== revision)
+      state.versionsById[id] = { region, revision };
+  }
+}
+
 export const catalogSlice = createSlice({
   name: 'catalog',
   initialState,
   reducers: {
-    lookupReceived(
-      state,
-      { payload }: PayloadAction<LookupResult & { ids: string[]; region: string }>,
-    ) {
-      const { items, people, ids, region, revision } = payload;
-      for (const item of items) state.itemsById[item.id] = item;
-      for (const person of people) state.peopleById[person.id] = person;
-      // A person's works are stamped too, because they replace what was cached for another region.
-      for (const id of [...ids, ...items.map((item) => item.id)]) {
-        const version = state.versionsById[id];
-        if (version?.region !== region || version.revision !== revision)
-          state.versionsById[id] = { region, revision };
-      }
+    lookupsReceived(state, { payload }: PayloadAction<Lookup[]>) {
+      for (const lookup of payload) saveLookup(state, lookup);
     },
     summaryCached(state, { payload }: PayloadAction<EntrySummary>) {
       if (!state.itemsById[payload.id] && !state.peopleById[payload.id])
@@ -90,7 +92,7 @@ export const catalogSlice = createSlice({
   },
 });
 
-export const { lookupReceived, summaryCached, entryViewed, catalogPruned } = catalogSlice.actions;
+export const { lookupsReceived, summaryCached, entryViewed, catalogPruned } = catalogSlice.actions;
 export const {
   selectItemsById,
   selectPeopleById,

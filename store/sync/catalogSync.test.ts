@@ -14,10 +14,12 @@ import {
 } from '@/test/testDevice';
 
 import { loadEntries, refreshCatalog } from './catalogSync';
+import { ignoreApiError } from '../api/apiError';
 import { selectFollowedEntries } from '../selectors/collection';
 import { selectFollowedReleases, selectReleasesByDate } from '../selectors/releases';
 import { entryViewed, selectItemsById } from '../slices/catalogSlice';
 import { changePreferences } from '../thunks/preferences';
+import { deleteAllData } from '../thunks/session';
 
 const defaultDate = getDateFromToday(10);
 const laterDate = getDateFromToday(20);
@@ -160,4 +162,19 @@ it("splits a lookup at the server's limit of 500 ids", async () => {
   await dispatchAndWait(device, loadEntries(ids));
 
   expect(device.services.network.requests).toEqual(Array(2).fill('POST /catalog/lookup'));
+});
+
+it('caches no batch when the local data is cleared while another is in flight', async () => {
+  const [cachedMovie, uncachedMovie] = await importMovies(2);
+  const device = await createDevice();
+  await followEntries(device, [cachedMovie]);
+  device.services.server.http.interceptors.request.use((request) =>
+    request.data.ids.includes(cachedMovie.id) ? new Promise(() => {}) : request,
+  );
+  device.store.dispatch(loadEntries([cachedMovie.id, uncachedMovie.id])).catch(ignoreApiError);
+  await waitUntilIdle(device);
+
+  await dispatchAndWait(device, deleteAllData());
+
+  expect(selectItemsById(device.store.getState())).toEqual({});
 });

@@ -1,12 +1,13 @@
 import { chunk, partition } from 'es-toolkit';
 
 import { MAX_LOOKUP_ID_COUNT } from '@/constants/limits';
+import type { LookupRequest } from '@/lib/api.gen';
 
-import { ignoreApiError } from '../api/apiError';
+import { ignoreApiError, isAbortError } from '../api/apiError';
 import { catalogEndpoints } from '../api/catalogEndpoints';
 import { UNTRACKED } from '../api/serverApi';
 import { selectTargetIds } from '../selectors/follows';
-import { lookupReceived } from '../slices/catalogSlice';
+import { lookupsReceived } from '../slices/catalogSlice';
 import { selectRegion } from '../slices/preferencesSlice';
 import type { AppThunk, RootState } from '../types';
 
@@ -33,28 +34,40 @@ export function loadMissingEntries(): AppThunk {
 /** Loads what changed for `ids`. Rejects with an ApiError. */
 export function loadEntries(ids: string[]): AppThunk {
   return async (dispatch, getState) => {
-    // One uncached id in a batch would make the server resend the whole batch.
-    const idGroups = partition(ids, (id) => getCachedRevision(getState(), id) === undefined);
-    const batches = idGroups.flatMap((group) => chunk(group, MAX_LOOKUP_ID_COUNT));
-    await Promise.all(batches.map((batch) => dispatch(lookUpBatch(batch))));
+    const requests = buildLookupRequests(getState(), ids);
+    const pendingLookups = requests.map(async (request) => ({
+      ...request,
+      ...(await dispatch(catalogEndpoints.lookUpCatalog.initiate(request, UNTRACKED)).unwrap()),
+    }));
+
+    // One action for all batches, because each action copies and saves the whole cache.
+    const results = await Promise.allSettled(pendingLookups);
+    const isCleared = results.some(
+      (result) => result.status === 'rejected' && isAbortError(result.reason),
+    );
+    const lookups = results
+      .flatMap((result) => (result.status === 'fulfilled' ? result.value : []))
+      .filter((lookup) => isStillApplicable(getState(), lookup));
+    if (lookups.length > 0 && !isCleared) dispatch(lookupsReceived(lookups));
+    await Promise.all(pendingLookups);
   };
 }
 
-function lookUpBatch(ids: string[]): AppThunk {
-  return async (dispatch, getState) => {
-    const state = getState();
-    const region = selectRegion(state);
-    const sinceRevision = getOldestRevision(state, ids);
+function buildLookupRequests(state: RootState, ids: string[]): Required<LookupRequest>[] {
+  // One uncached id in a batch would make the server resend the whole batch.
+  return partition(ids, (id) => getCachedRevision(state, id) === undefined)
+    .flatMap((group) => chunk(group, MAX_LOOKUP_ID_COUNT))
+    .map((batch) => ({
+      ids: batch,
+      region: selectRegion(state),
+      sinceRevision: getOldestRevision(state, batch),
+    }));
+}
 
-    const result = await dispatch(
-      catalogEndpoints.lookUpCatalog.initiate({ ids, region, sinceRevision }, UNTRACKED),
-    ).unwrap();
-
-    // The response no longer applies if the region changed or the cache was cleared during the request.
-    const isApplicable =
-      selectRegion(getState()) === region && getOldestRevision(getState(), ids) >= sinceRevision;
-    if (isApplicable) dispatch(lookupReceived({ ...result, ids, region }));
-  };
+/** False when the region changed or the cache was cleared during `request`. */
+function isStillApplicable(state: RootState, request: Required<LookupRequest>): boolean {
+  const { ids, region, sinceRevision } = request;
+  return selectRegion(state) === region && getOldestRevision(state, ids) >= sinceRevision;
 }
 
 function getOldestRevision(state: RootState, ids: string[]): number {
