@@ -51,7 +51,11 @@ export default defineConfig<ScreenshotOptions>({
     timezoneId: process.env.TZ,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // On a machine without a GPU, Chromium would emulate one, which is slower than software rendering.
+      args: ['--disable-gpu'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },

@@ -1,7 +1,11 @@
+import { delay } from 'es-toolkit';
+
 import type { SystemUi } from '@/services/systemUi';
 
 import type { FakePushGateway } from '../fakes/pushGateway';
 import { promptChoice, showBanner } from '../overlay/overlayState';
+
+const VISIBILITY_DURATION_MS = 100;
 
 export function createBrowserSystemUi(pushGateway: FakePushGateway): SystemUi {
   return {
@@ -44,5 +48,6 @@ async function simulateVisibility(visibilityState: DocumentVisibilityState) {
     configurable: true,
   });
   document.dispatchEvent(new Event('visibilitychange'));
-  await new Promise((resolve) => requestIdleCallback(resolve));
+  // React must render each state, or it would batch the two changes into none.
+  await delay(VISIBILITY_DURATION_MS);
 }
