@@ -5,6 +5,10 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { selectHasStorageError } from '@/store/slices/deviceSlice';
 import { selectRejectedFollows } from '@/store/slices/queueSlice';
+import {
+  corruptionNoticeDismissed,
+  selectIsCorruptionNoticeVisible,
+} from '@/store/slices/recoverySlice';
 import { selectIsSessionExpired } from '@/store/slices/sessionSlice';
 import { saveState } from '@/store/thunks/storage';
 
@@ -15,6 +19,7 @@ export function DataBanners() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const hasStorageError = useStoreSelector(selectHasStorageError);
+  const isCorruptionNoticeVisible = useStoreSelector(selectIsCorruptionNoticeVisible);
   const isSessionExpired = useStoreSelector(selectIsSessionExpired);
   const rejectedCount = useStoreSelector((state) => selectRejectedFollows(state).length);
 
@@ -26,6 +31,13 @@ export function DataBanners() {
           icon="save-outline"
           message={t('common.storageError')}
           action={{ label: t('common.retry'), onPress: () => void dispatch(saveState()) }}
+        />
+      )}
+      {isCorruptionNoticeVisible && (
+        <NoticeBanner
+          icon="warning-outline"
+          message={t('common.corruptData')}
+          onDismiss={() => dispatch(corruptionNoticeDismissed())}
         />
       )}
       {isSessionExpired && (
