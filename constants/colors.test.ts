@@ -1,3 +1,5 @@
+import { processColor } from 'react-native';
+
 import {
   darkPalette,
   getTint,
@@ -32,15 +34,15 @@ const tintedPairs = [...MEDIA_TYPES, 'accent', 'warning'].flatMap((textName) =>
   SURFACE_NAMES.map((surfaceName) => [textName, surfaceName]),
 );
 
-/** Returns the channels of #RRGGBB or #RRGGBBAA, from 0 to 1. */
-function parseColor(hexColor: string) {
-  return [...Buffer.from(hexColor.slice(1), 'hex')].map((byte) => byte / 255);
+/** Returns alpha, red, green and blue, each from 0 to 1. */
+function parseColor(color: string) {
+  return [24, 16, 8, 0].map((shift) => ((Number(processColor(color)) >>> shift) & 0xff) / 0xff);
 }
 
-function getLuminance(hexColor: string, underlyingColor = hexColor) {
-  const channels = parseColor(hexColor);
-  const alpha = channels[3] ?? 1;
-  const [red, green, blue] = parseColor(underlyingColor)
+function getLuminance(color: string, underlyingColor = color) {
+  const [alpha, ...channels] = parseColor(color);
+  const [, ...underlyingChannels] = parseColor(underlyingColor);
+  const [red, green, blue] = underlyingChannels
     .map((underlying, index) => channels[index] * alpha + underlying * (1 - alpha))
     .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
@@ -84,3 +86,12 @@ describe.each([
     expect(actual).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
   });
 });
+
+it.each(gradients.artworkScrim)(
+  'has readable onArtwork on a white poster under %s',
+  (scrimColor) => {
+    const actual = getContrastRatio(lightPalette.onArtwork, scrimColor, '#FFFFFF');
+
+    expect(actual).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  },
+);

@@ -134,14 +134,17 @@ describe('notification taps', () => {
     expect(screen.getByRole('heading', { name: 'Feed' })).toBeOnTheScreen();
   });
 
-  it.each(['works/OL1W', 'a b?c#d&é', '100%'])('opens an id that contains "%s"', async (text) => {
-    const title = await importTitle({ id: createUniqueId() + text, title: 'Tapped' });
-    const { services } = await renderApp();
+  it.each(['works/OL1W', 'a b?c#d&é', '100%', 'a%20b'])(
+    'opens an id that contains "%s"',
+    async (text) => {
+      const title = await importTitle({ id: createUniqueId() + text, title: 'Tapped' });
+      const { services } = await renderApp();
 
-    await runAndSettle(() => services.pushGateway.openMessage(buildPushMessage(title)));
+      await runAndSettle(() => services.pushGateway.openMessage(buildPushMessage(title)));
 
-    expect(screen.getByRole('button', { name: 'Follow Tapped' })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: 'Follow Tapped' })).toBeOnTheScreen();
+    },
+  );
 
   it('closes a sheet that would cover Detail', async () => {
     const title = await importTitle();
