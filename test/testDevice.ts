@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { EntrySummary, Follow } from '@/lib/api.gen';
 import { type FollowAction, followActionValues } from '@/lib/followActions';
+import { serverApi } from '@/store/api/serverApi';
 import { createAppStore } from '@/store/createAppStore';
 import { selectLiveFollows } from '@/store/selectors/follows';
 import { selectUpcomingSections } from '@/store/selectors/releases';
@@ -27,6 +28,13 @@ export interface TestDevice {
   store: ReturnType<typeof createAppStore>;
   services: TestServices;
 }
+
+const launchedDevices: TestDevice[] = [];
+
+// RTK Query's cache timers would keep Jest running for 60 s after the last test.
+afterAll(() => {
+  for (const { store } of launchedDevices) store.dispatch(serverApi.util.resetApiState());
+});
 
 /** A guest's device with its store restored, as after launch. */
 export function createDevice(options?: TestServiceOptions) {
@@ -67,6 +75,7 @@ export async function restartDevice({ services }: TestDevice, options?: TestServ
 
 async function launchDevice(services: TestServices): Promise<TestDevice> {
   const device = { store: createAppStore(services), services };
+  launchedDevices.push(device);
   await device.store.dispatch(restoreState());
   if (device.store.getState().device.launchStatus === 'ready')
     await dispatchAndWait(device, refreshDeviceState());
