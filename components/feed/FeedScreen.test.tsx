@@ -124,6 +124,17 @@ describe('the storage banner', () => {
   });
 });
 
+describe('the corrupt data banner', () => {
+  it('shows when the saved follows cannot be parsed', async () => {
+    const services = createTestServices();
+    services.storage.valuesByKey.set('dueout/follows/0', '{"version":1,"sta');
+
+    await renderApp({ services });
+
+    expect(screen.getByText(/^Some saved data was damaged/)).toBeOnTheScreen();
+  });
+});
+
 describe('the expired session banner', () => {
   async function launchWithRevokedSession() {
     const services = await prepareServices('free', [await importTitle()]);
