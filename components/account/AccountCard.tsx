@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePalette } from '@/hooks/usePalette';
 import { getFirstLetter } from '@/lib/text';
 import { useStoreSelector } from '@/store/hooks';
@@ -18,6 +19,7 @@ import { selectIsSignedIn, selectUser } from '@/store/slices/sessionSlice';
 export function AccountCard() {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isNarrow = useIsNarrowLayout();
   const user = useStoreSelector(selectUser);
   const isSignedIn = useStoreSelector(selectIsSignedIn);
   const isOffline = useStoreSelector(selectIsOffline);
@@ -56,7 +58,7 @@ export function AccountCard() {
           onPress={() => router.push('/sign-in')}
         />
       )}
-      {isSignedIn && user?.tier === 'premium' && <PremiumPill />}
+      {isSignedIn && user?.tier === 'premium' && !isNarrow && <PremiumPill />}
     </Card>
   );
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { metrics } from '@/constants/metrics';
 import { fontFamilies } from '@/constants/typography';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePalette } from '@/hooks/usePalette';
 import type { CalendarDate } from '@/lib/api.gen';
 import { formatDate } from '@/lib/dateLabels';
@@ -20,7 +21,7 @@ interface MonthHeaderProps {
 export function MonthHeader({ monthStart, onMonthChange, onTodayPress }: MonthHeaderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isNarrow = useWindowDimensions().width < metrics.narrowMaxWidth;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.header}>

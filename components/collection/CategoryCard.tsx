@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/media/Artwork';
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +13,7 @@ import { TapTarget } from '@/components/ui/TapTarget';
 import { dotColors } from '@/constants/colors';
 import { FREE_FOLLOW_LIMIT } from '@/constants/limits';
 import { mediaTypeByCategory, mediaTypeIcons } from '@/constants/media';
-import { metrics } from '@/constants/metrics';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePalette } from '@/hooks/usePalette';
 import { useToday } from '@/hooks/useToday';
 import type { Category } from '@/lib/api.gen';
@@ -79,8 +79,7 @@ export function CategoryCard({ category, entries }: CategoryCardProps) {
 
 function OverlappingPosters({ entries }: Pick<CategoryCardProps, 'entries'>) {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const posterCount = width / fontScale < metrics.narrowMaxWidth ? 1 : 3;
+  const posterCount = useIsNarrowLayout() ? 1 : 3;
   const subjects = entries.map(({ nextRelease, entry }) => nextRelease?.item ?? entry);
   const posters = uniqBy(subjects, (subject) => subject.id).slice(0, posterCount);
 

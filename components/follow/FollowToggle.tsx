@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { EntrySummary, EntryType } from '@/lib/api.gen';
 
 import { useFollowToggle } from './useFollowToggle';
@@ -16,6 +17,7 @@ interface FollowToggleProps {
 
 export function FollowToggle({ entry, contextType, isFullWidth }: FollowToggleProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { isFollowed, accessibilityLabel, springStyle, onPress } = useFollowToggle(
     entry,
     contextType,
@@ -28,6 +30,7 @@ export function FollowToggle({ entry, contextType, isFullWidth }: FollowTogglePr
         icon={isFollowed ? 'checkmark' : 'add'}
         variant={isFollowed ? 'selected' : 'primary'}
         isCompact={!isFullWidth}
+        isLabelHidden={isNarrow && !isFullWidth}
         onPress={onPress}
       />
     </Animated.View>

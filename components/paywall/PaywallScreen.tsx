@@ -9,6 +9,7 @@ import { navigateBack } from '@/components/navigation/routing';
 import { IconButton } from '@/components/ui/IconButton';
 import { showSuccessToast } from '@/components/ui/toasts';
 import { metrics } from '@/constants/metrics';
+import { usePalette } from '@/hooks/usePalette';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { paywallClosed, selectPaywallRequest } from '@/store/slices/paywallSlice';
 import { selectIsPremium } from '@/store/slices/sessionSlice';
@@ -22,6 +23,7 @@ import { premiumScreenRoutes } from './useOpenPaywall';
 export function PaywallScreen() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isPremium = useStoreSelector(selectIsPremium);
@@ -68,7 +70,7 @@ export function PaywallScreen() {
         style={[
           styles.column,
           styles.footer,
-          { paddingBottom: insets.bottom + metrics.screenMargin },
+          { paddingBottom: insets.bottom + metrics.screenMargin, borderColor: palette.border },
         ]}
       >
         <PurchaseControls />
@@ -81,6 +83,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   closeButton: { position: 'absolute', zIndex: 1 },
   column: { alignSelf: 'center', width: '100%', maxWidth: metrics.maxFormWidth },
-  benefits: { gap: 3, paddingHorizontal: 10, paddingTop: 16 },
-  footer: { paddingHorizontal: metrics.screenMargin, paddingTop: 8 },
+  benefits: { gap: 3, paddingHorizontal: 10, paddingVertical: 16 },
+  footer: {
+    paddingHorizontal: metrics.screenMargin,
+    paddingTop: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

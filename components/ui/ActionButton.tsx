@@ -30,6 +30,8 @@ interface ActionButtonProps extends TapTargetProps {
   icon?: IconName;
   /** A pill at chip height, for rows and headers. */
   isCompact?: boolean;
+  /** Shows only the icon. Screen readers still get the label. */
+  isLabelHidden?: boolean;
   isBusy?: boolean;
 }
 
@@ -39,6 +41,7 @@ export function ActionButton({
   variant = 'primary',
   icon,
   isCompact,
+  isLabelHidden,
   isBusy,
   style,
   ...tapProps
@@ -62,16 +65,18 @@ export function ActionButton({
     >
       {isBusy && <ActivityIndicator color={palette[content]} />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 16 : 20} color={content} />}
-      <AppText
-        variant={isCompact ? 'control' : 'rowTitle'}
-        weight="bold"
-        color={content}
-        isCentered
-        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText
+          variant={isCompact ? 'control' : 'rowTitle'}
+          weight="bold"
+          color={content}
+          isCentered
+          maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </TapTarget>
   );
 }

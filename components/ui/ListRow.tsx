@@ -46,7 +46,7 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} color={isDestructive ? 'error' : iconColor} /> : leading}
       <View style={styles.texts}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, value !== undefined && styles.labelsBesideValue]}>
           <AppText weight="bold" color={isDestructive ? 'error' : 'text'}>
             {label}
           </AppText>
@@ -100,4 +100,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   labels: { flexShrink: 1 },
+  labelsBesideValue: { maxWidth: '80%' },
 });
