@@ -10,7 +10,7 @@ export interface Offer {
 
 export type BillingResult = 'success' | 'cancelled' | 'failed' | 'expired' | 'notFound';
 
-export type BillingStatus = Pick<User, 'tier' | 'premiumExpiresAt'>;
+type BillingStatus = Pick<User, 'tier' | 'premiumExpiresAt'>;
 
 /** A result only reports. The tier itself changes on the server and arrives by sync. */
 export interface Billing {
