@@ -7,6 +7,7 @@ import { type FollowAction, followActionValues } from '@/lib/followActions';
 import type { FollowValues } from '@/lib/follows';
 import { truncateText } from '@/lib/text';
 import { useStoreDispatch } from '@/store/hooks';
+import { confirmFollowChange } from '@/store/sync/confirmFollowChange';
 import { changeEntryFollow } from '@/store/thunks/follows';
 
 const MAX_TOAST_TITLE_LENGTH = 48;
@@ -34,20 +35,30 @@ export function useFollowActions(entry: EntrySummary, contextType?: EntryType) {
 
   function applyValues(values: FollowValues) {
     const result = dispatch(changeEntryFollow(entry, values, contextType));
-    if (result.restriction)
+    if (result.restriction) {
       openPaywall({ reason: result.restriction, entry, change: result.change });
+    }
     return result;
+  }
+
+  // The device can be behind on the tier or the follow count. After the sync, its own check agrees with the server's.
+  async function confirmValues(values: FollowValues) {
+    const { needsPremium } = await dispatch(confirmFollowChange(entry.id));
+    if (needsPremium) applyValues(values);
   }
 
   return function applyAction(action: FollowAction): boolean {
     const { restriction, undoValues } = applyValues(followActionValues[action]);
+    if (restriction) return false;
+
+    void confirmValues(followActionValues[action]);
     // A follow shows on its own toggle, which also undoes it.
-    if (!restriction && action !== 'follow') {
+    if (action !== 'follow') {
       const title = truncateText(entry.title, MAX_TOAST_TITLE_LENGTH);
       showSuccessToast(t(`follow.result.${action}`, { title }), {
         onUndo: () => applyValues(undoValues),
       });
     }
-    return !restriction;
+    return true;
   };
 }

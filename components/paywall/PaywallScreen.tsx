@@ -32,9 +32,9 @@ export function PaywallScreen() {
   const completePriorAction = useEffectEvent(() => {
     showSuccessToast(t('paywall.welcome'));
     if ('change' in request) dispatch(changeEntryFollow(request.entry, request.change));
-    if (request.reason === 'import' || request.reason === 'muteList')
+    if (request.reason === 'import' || request.reason === 'muteList') {
       router.replace(premiumScreenRoutes[request.reason]);
-    else navigateBack();
+    } else navigateBack();
   });
 
   // The tier can change by a purchase, a restore, or signing in to a premium account.

@@ -25,7 +25,7 @@ export function PurchaseControls() {
   }, [billing]);
 
   function renderOffer() {
-    if (offer === 'loading')
+    if (offer === 'loading') {
       return (
         <PlaceholderBlock
           width="100%"
@@ -33,6 +33,7 @@ export function PurchaseControls() {
           borderRadius={metrics.cardRadius}
         />
       );
+    }
     if (!offer) {
       return (
         <Card>

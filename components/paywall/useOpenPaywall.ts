@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { hideToast } from '@/components/ui/toasts';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { type PaywallRequest, paywallRequested } from '@/store/slices/paywallSlice';
 import { selectIsPremium } from '@/store/slices/sessionSlice';
@@ -9,6 +10,7 @@ export const premiumScreenRoutes = { import: '/import', muteList: '/muted' } as 
 export function useOpenPaywall() {
   const dispatch = useStoreDispatch();
   return function openPaywall(request: PaywallRequest) {
+    hideToast();
     dispatch(paywallRequested(request));
     router.navigate('/paywall');
   };

@@ -21,6 +21,10 @@ export function showErrorToast(error: unknown): void {
   showWarningToast(getErrorText(error));
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function showToast(type: 'success' | 'error', message: string, actions: ToastActions) {
   // On Android the keyboard would cover the toast.
   Keyboard.dismiss();

@@ -34,8 +34,9 @@ function saveLookup(state: CatalogState, { items, people, ids, region, revision 
   // A person's works are stamped too, because they replace what was cached for another region.
   for (const id of new Set([...ids, ...items.map((item) => item.id)])) {
     const version = state.versionsById[id];
-    if (version?.region !== region || version.revision !== revision)
+    if (version?.region !== region || version.revision !== revision) {
       state.versionsById[id] = { region, revision };
+    }
   }
 }
 
@@ -47,8 +48,9 @@ export const catalogSlice = createSlice({
       for (const lookup of payload) saveLookup(state, lookup);
     },
     summaryCached(state, { payload }: PayloadAction<EntrySummary>) {
-      if (!state.itemsById[payload.id] && !state.peopleById[payload.id])
+      if (!state.itemsById[payload.id] && !state.peopleById[payload.id]) {
         state.summariesById[payload.id] = payload;
+      }
     },
     entryViewed(state, { payload }: PayloadAction<string>) {
       if (state.recentlyViewedIds[0] === payload) return;

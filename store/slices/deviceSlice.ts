@@ -17,7 +17,7 @@ interface DeviceState {
   /** Null until it is read. */
   notificationPermission: NotificationPermission | null;
   /** A new object for each queued change that the server refuses. */
-  lastRejection: { cause: RejectionCause } | null;
+  lastRejection: { targetId: string; cause: RejectionCause } | null;
 }
 
 export const deviceSlice = createSlice({
@@ -50,7 +50,7 @@ export const deviceSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(followChangeRejected, (state, { payload }) => {
-      state.lastRejection = { cause: payload.cause };
+      state.lastRejection = { targetId: payload.targetId, cause: payload.cause };
     }),
   selectors: {
     selectLastRejection: (state) => state.lastRejection,

@@ -48,8 +48,9 @@ export const preferencesSlice = createSlice({
         if (payload.guestFollows) state.isUnsent = false;
       })
       .addCase(changesReceived, (state, { payload }) => {
-        if (!state.isUnsent && !isEqual(state.values, payload.preferences))
+        if (!state.isUnsent && !isEqual(state.values, payload.preferences)) {
           state.values = payload.preferences;
+        }
       }),
   selectors: {
     selectPreferences: (state) => state.values,

@@ -33,7 +33,7 @@ export const queueSlice = createSlice({
     /** The server refused the first queued change. */
     followChangeRejected(
       state,
-      { payload }: PayloadAction<{ cause: RejectionCause; isNewFollow: boolean }>,
+      { payload }: PayloadAction<{ targetId: string; cause: RejectionCause; isNewFollow: boolean }>,
     ) {
       const change = state.changes.shift();
       if (!change || payload.cause !== 'limit' || !payload.isNewFollow) return;

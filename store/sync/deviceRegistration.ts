@@ -21,7 +21,8 @@ export function updateDeviceRegistration(): AppThunk {
       if (token) await pushGateway.register(token);
       else await dispatch(syncEndpoints.deleteDeviceToken.initiate(undefined, UNTRACKED)).unwrap();
     });
-    if (!error && server.sessionToken === sessionToken)
+    if (!error && server.sessionToken === sessionToken) {
       dispatch(deviceRegistrationChanged(registration));
+    }
   };
 }

@@ -56,9 +56,8 @@ export function replayQueuedChanges(): AppThunk {
       } catch (error) {
         const cause = isApiError(error) ? rejectionCauses[error.code] : undefined;
         if (!cause) throw error;
-        dispatch(
-          followChangeRejected({ cause, isNewFollow: !saved || saved.deletedAt !== undefined }),
-        );
+        const isNewFollow = !saved || saved.deletedAt !== undefined;
+        dispatch(followChangeRejected({ targetId: change.targetId, cause, isNewFollow }));
       }
     }
   };
@@ -68,10 +67,11 @@ export function replayQueuedChanges(): AppThunk {
 export function retryRejectedFollows(): AppThunk<void> {
   return (dispatch, getState) => {
     for (const follow of sortBy(selectRejectedFollows(getState()), ['createdAt'])) {
-      if (selectLiveFollow(getState(), follow.targetId))
+      if (selectLiveFollow(getState(), follow.targetId)) {
         dispatch(rejectedFollowDismissed(follow.targetId));
-      else
+      } else {
         dispatch(changeFollow(pick(follow, ['targetKind', 'targetId', 'category', 'createdAt'])));
+      }
     }
   };
 }
@@ -83,8 +83,9 @@ function sendChange(
 ): AppThunk<Promise<Follow | undefined>> {
   return async (dispatch) => {
     const { saveFollow, deleteFollow } = syncEndpoints;
-    if (!change.deletedAt)
+    if (!change.deletedAt) {
       return dispatch(saveFollow.initiate(buildFollowInput(change), UNTRACKED)).unwrap();
+    }
     if (!followId) return undefined;
     return dispatch(deleteFollow.initiate({ id: followId, updatedAt: change.updatedAt }, UNTRACKED))
       .unwrap()

@@ -33,8 +33,9 @@ export function startPolling(): AppThunk<() => void> {
     async function pollServer() {
       if (selectIsOffline(getState()) || Date.now() >= nextRefreshTimeMs) {
         await dispatch(refreshAllData());
-        if (!selectIsOffline(getState()))
+        if (!selectIsOffline(getState())) {
           nextRefreshTimeMs = Date.now() + CATALOG_REFRESH_INTERVAL_MS;
+        }
       } else {
         await Promise.all([dispatch(syncAccount()), dispatch(loadMissingEntries())]);
       }
