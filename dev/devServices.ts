@@ -72,8 +72,9 @@ function showSignInCodes({ http }: ServerConnection) {
 
   http.interceptors.response.use((response) => {
     // A production server has no /dev routes, and sends real mail.
-    if (response.config.url === '/auth/email/code')
+    if (response.config.url === '/auth/email/code') {
       showCode(JSON.parse(String(response.config.data)) as EmailCodeRequest).catch(() => undefined);
+    }
     if (response.config.url === '/auth/email/session') hideBanner();
     return response;
   });

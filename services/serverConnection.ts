@@ -14,8 +14,9 @@ export function createServerConnection(serverUrl: string): ServerConnection {
   const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
   const connection: ServerConnection = { baseUrl, http, sessionToken: null };
   http.interceptors.request.use((request) => {
-    if (connection.sessionToken)
+    if (connection.sessionToken) {
       request.headers.Authorization = `Bearer ${connection.sessionToken}`;
+    }
     return request;
   });
   return connection;

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Appearance, Linking, Share } from 'react-native';
 
@@ -10,7 +10,11 @@ export interface SystemUi {
   setColorScheme(preference: ColorSchemePreference): void;
   shareText(text: string): Promise<void>;
   shareJsonFile(fileName: string, content: string): Promise<void>;
+  /** A shared file outlives its sheet, because the receiving app may read it later. */
+  deleteSharedFiles(): void;
 }
+
+const SHARED_DIRECTORY_NAME = 'shared';
 
 export const deviceSystemUi: SystemUi = {
   openAppSettings: () => Linking.openSettings(),
@@ -23,8 +27,14 @@ export const deviceSystemUi: SystemUi = {
   },
 
   async shareJsonFile(fileName, content) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await Sharing.shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
   },
 };

@@ -68,8 +68,9 @@ export async function restartDevice({ services }: TestDevice, options?: TestServ
     pushToken: (await services.pushGateway.getToken()) ?? undefined,
     ...options,
   });
-  for (const notification of services.notificationScheduler.pendingById.values())
+  for (const notification of services.notificationScheduler.pendingById.values()) {
     await nextServices.notificationScheduler.scheduleNotification(notification);
+  }
   return launchDevice(nextServices);
 }
 
@@ -77,8 +78,9 @@ async function launchDevice(services: TestServices): Promise<TestDevice> {
   const device = { store: createAppStore(services), services };
   launchedDevices.push(device);
   await device.store.dispatch(restoreState());
-  if (device.store.getState().device.launchStatus === 'ready')
+  if (device.store.getState().device.launchStatus === 'ready') {
     await dispatchAndWait(device, refreshDeviceState());
+  }
   return device;
 }
 

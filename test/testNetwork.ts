@@ -51,8 +51,9 @@ export class TestNetwork {
 async function sendRequest(config: InternalAxiosRequestConfig, mode: NetworkMode) {
   if (mode === 'online') return sendHttpRequest(config);
   if (mode === 'lostResponse') await sendHttpRequest({ ...config, validateStatus: null });
-  if (typeof mode === 'string')
+  if (typeof mode === 'string') {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  }
 
   const response = { ...mode, statusText: '', headers: {}, config };
   if (config.validateStatus?.(mode.status)) return response;

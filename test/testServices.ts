@@ -54,6 +54,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     systemUi: {
       openAppSettings: jest.fn(async () => {}),
       setColorScheme: jest.fn(),
+      deleteSharedFiles: jest.fn(),
       shareText: jest.fn(async (_text: string) => {}),
       shareJsonFile: jest.fn(async (_fileName: string, _content: string) => {}),
     },

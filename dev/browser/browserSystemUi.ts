@@ -1,6 +1,5 @@
-import { delay } from 'es-toolkit';
-
 import type { SystemUi } from '@/services/systemUi';
+import { delay } from 'es-toolkit';
 
 import type { FakePushGateway } from '../fakes/pushGateway';
 import { promptChoice, showBanner } from '../overlay/overlayState';
@@ -26,6 +25,8 @@ export function createBrowserSystemUi(pushGateway: FakePushGateway): SystemUi {
       document.documentElement.style.colorScheme =
         preference === 'system' ? 'light dark' : preference;
     },
+
+    deleteSharedFiles: () => undefined,
 
     shareText(text) {
       showBanner({ source: 'Test share sheet', text });

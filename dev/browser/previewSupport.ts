@@ -33,8 +33,9 @@ function emulateFontFitting() {
         if (
           text.scrollWidth <= text.clientWidth &&
           text.scrollHeight <= text.clientHeight + fontSize / 2
-        )
+        ) {
           break;
+        }
       }
     }
   }
@@ -54,8 +55,9 @@ function suppressClickAfterDrag() {
   window.addEventListener(
     'click',
     (event) => {
-      if (event.detail > 0 && Math.abs(event.clientX - pointerDownX) > DRAG_DISTANCE)
+      if (event.detail > 0 && Math.abs(event.clientX - pointerDownX) > DRAG_DISTANCE) {
         event.stopPropagation();
+      }
     },
     true,
   );

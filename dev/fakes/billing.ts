@@ -13,10 +13,12 @@ export function createFakeBilling(
     getOffer: () => Promise.resolve({ price: '$14.99', period: 'year' }),
     async purchase() {
       const result = await chooseResult();
-      if (result === 'success')
+      if (result === 'success') {
         await server.http.put('/dev/premium', { expiresAt: addYears(Date.now(), 1) });
-      if (result === 'expired')
+      }
+      if (result === 'expired') {
         await server.http.put('/dev/premium', { expiresAt: subDays(Date.now(), 1) });
+      }
       return result;
     },
   };

@@ -151,8 +151,9 @@ describe('a downgrade with 11 movie follows, one hidden and muted', () => {
     [1, 'limit'],
     [2, undefined],
   ])('after %i unfollows, gives a new follow the restriction %s', async (count, expected) => {
-    for (const movie of movies.slice(1, 1 + count))
+    for (const movie of movies.slice(1, 1 + count)) {
       await applyFollowAction(device, 'unfollow', movie);
+    }
 
     const { restriction } = await applyFollowAction(device, 'follow', movies[11]);
 

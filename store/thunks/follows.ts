@@ -28,8 +28,9 @@ export function changeFollow(change: FollowChange): AppThunk<FollowRestriction |
     const restriction = selectIsPremium(state)
       ? undefined
       : findFreeTierRestriction(current, next, selectLiveFollows(state));
-    if (!restriction)
+    if (!restriction) {
       dispatch(selectUser(state) ? followChangeQueued(next) : guestFollowChanged(next));
+    }
     return restriction;
   };
 }

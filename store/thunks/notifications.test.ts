@@ -60,8 +60,9 @@ describe('the permission', () => {
     const device = await createDevice({ permission: 'denied' });
     const requestPermission = jest.spyOn(device.services.pushGateway, 'requestPermission');
 
-    for (const action of ['follow', 'unfollow', 'follow'])
+    for (const action of ['follow', 'unfollow', 'follow']) {
       await applyFollowAction(device, action, movie);
+    }
 
     expect(requestPermission).toHaveBeenCalledTimes(1);
   });

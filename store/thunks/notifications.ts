@@ -27,8 +27,9 @@ export function requestPermissionAfterFirstFollow(): AppThunk {
   return (dispatch, getState, { runInSeries }) =>
     runInSeries('requestPermission', async () => {
       const state = getState();
-      if (selectHasFollows(state) && !selectHasRequestedPermission(state))
+      if (selectHasFollows(state) && !selectHasRequestedPermission(state)) {
         await dispatch(requestNotificationPermission());
+      }
     });
 }
 

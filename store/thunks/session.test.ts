@@ -149,8 +149,9 @@ describe('sign-out', () => {
 
       await dispatchAndWait(device, signOut());
 
-      for (const text of [sessionToken, device.email, savedMovie.id, queuedMovie.id])
+      for (const text of [sessionToken, device.email, savedMovie.id, queuedMovie.id]) {
         expect(readStoredText(device)).not.toContain(text);
+      }
       expect(await device.services.notificationScheduler.listScheduledIds()).toEqual([]);
     },
   );
@@ -246,4 +247,12 @@ describe('deleting all data', () => {
 
     expect(selectIsSignedIn(device.store.getState())).toBe(true);
   });
+});
+
+it('deletes exported files with the rest of the local data', async () => {
+  const device = await createDevice();
+
+  await dispatchAndWait(device, deleteAllData());
+
+  expect(device.services.systemUi.deleteSharedFiles).toHaveBeenCalled();
 });

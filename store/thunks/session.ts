@@ -40,8 +40,9 @@ export function signInWithOidcCode(request: Omit<OidcSessionRequest, 'preference
 /** Also works offline. The session on the server then lasts until it expires. */
 export function signOut(): AppThunk {
   return async (dispatch, getState) => {
-    if (selectIsSignedIn(getState()))
+    if (selectIsSignedIn(getState())) {
       await dispatch(accountEndpoints.deleteSession.initiate(undefined, UNTRACKED));
+    }
     await dispatch(clearLocalData());
   };
 }
@@ -49,8 +50,9 @@ export function signOut(): AppThunk {
 /** Deletes a member's account, then everything on the device. */
 export function deleteAllData(): AppThunk {
   return async (dispatch, getState) => {
-    if (selectUser(getState()))
+    if (selectUser(getState())) {
       await dispatch(accountEndpoints.deleteAccount.initiate(undefined, UNTRACKED)).unwrap();
+    }
     dispatch(colorSchemeChosen('system'));
     await dispatch(clearLocalData());
   };
@@ -92,5 +94,6 @@ function clearLocalData(): AppThunk {
     dispatch(serverApi.util.resetApiState());
     await dispatch(saveState());
     await services.sessionTokenStorage.deleteToken();
+    services.systemUi.deleteSharedFiles();
   };
 }

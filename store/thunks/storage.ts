@@ -28,8 +28,9 @@ export function restoreState(): AppThunk {
         if (!state.preferences) dispatch(preferencesReset({ region: getDeviceRegion() }));
         dispatch(catalogPruned(selectTargetIds(getState())));
         // The iOS keychain outlives an uninstall, so a token counts only with a saved session.
-        if (selectIsSignedIn(getState()))
+        if (selectIsSignedIn(getState())) {
           services.server.sessionToken = await services.sessionTokenStorage.readToken();
+        }
         if (corruptValues.length > 0) dispatch(corruptValuesFound(corruptValues));
         dispatch(launchStatusChanged('ready'));
       } catch (error) {

@@ -15,8 +15,9 @@ export function setAppState(state: AppStateStatus) {
 export function setAirplaneMode({ network }: TestServices, isEnabled: boolean) {
   network.setMode(isEnabled ? 'offline' : 'online');
   return runAndSettle(() => {
-    for (const [listener] of jest.mocked(NetInfo.addEventListener).mock.calls)
+    for (const [listener] of jest.mocked(NetInfo.addEventListener).mock.calls) {
       listener({ isConnected: !isEnabled });
+    }
   });
 }
 
