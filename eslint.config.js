@@ -24,6 +24,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',

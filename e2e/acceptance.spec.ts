@@ -70,8 +70,9 @@ test('4: one push arrives at the release hour and opens Detail', async ({ app, a
   await expect.poll(() => member.hasRemotePush()).toBe(true);
 
   const sentCounts = [];
-  for (const hour of [8, 9, 10])
+  for (const hour of [8, 9, 10]) {
     sentCounts.push(await api.runNotificationPass(getLocalTime(1, hour)));
+  }
 
   // The count at 9:00 includes the members of earlier tests.
   expect(sentCounts.map((count) => count > 0)).toEqual([false, true, false]);

@@ -14,8 +14,9 @@ test('a type filter narrows the results', async ({ app }) => {
     await app.selectTab(filter);
 
     await expect(app.getButton(/^Follow /)).toHaveCount(expectedTitles.length);
-    for (const title of expectedTitles)
+    for (const title of expectedTitles) {
       await expect(app.getButton(`Follow ${title}`)).toBeVisible();
+    }
   }
 });
 

@@ -27,8 +27,9 @@ export function listMenuActions(entry: EntrySummary, follow: Follow | undefined)
   if (follow && follow.state !== 'active') return listSwipeActions(entry, follow);
 
   const actions: FollowAction[] = [follow?.notify === false ? 'unmute' : 'mute'];
-  if (hasCategoryChoice(entry))
+  if (hasCategoryChoice(entry)) {
     actions.push(follow?.category === 'tv' ? 'moveToMovies' : 'moveToTv');
+  }
   return [...actions, ...listSwipeActions(entry, follow)];
 }
 

@@ -26,8 +26,9 @@ export function listFollowedReleases(
   const personReleases = new Map<ReleaseGroup, FollowedRelease>();
 
   function addTitleReleases(item: MediaItem, follow: Follow) {
-    for (const release of listReleaseGroups(item))
+    for (const release of listReleaseGroups(item)) {
       titleReleases.push({ release, viaPerson: undefined, isMuted: !follow.notify });
+    }
   }
 
   function addPersonReleases(person: Person, follow: Follow) {

@@ -15,8 +15,9 @@ export function joinLabels(...labels: (string | false | undefined)[]): string {
 
 /** Returns "In theaters", "S1 E3" or the like, or undefined when the type badge says it all. */
 export function describeRelease(release: ReleaseGroup): string | undefined {
-  if (release.kind === 'theatrical' || release.kind === 'digital')
+  if (release.kind === 'theatrical' || release.kind === 'digital') {
     return t(`release.kind.${release.kind}`);
+  }
   return release.kind === 'episode' ? describeEpisodes(release) : undefined;
 }
 
@@ -73,8 +74,9 @@ export function describeDateChange(
     !previousDate ||
     !dateChangedOn ||
     countDaysBetween(dateChangedOn, today) >= MOVED_NOTICE_DAY_COUNT
-  )
+  ) {
     return undefined;
+  }
   return t('release.movedFrom', {
     date: formatReleaseDate({ date: previousDate }, today, 'short'),
   });

@@ -36,7 +36,8 @@ export const stateRestored = createAction<Partial<RootState>>('stateRestored');
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (stateRestored.match(action)) return combinedReducer({ ...state, ...action.payload }, action);
-  if (state && localDataCleared.match(action))
+  if (state && localDataCleared.match(action)) {
     return combinedReducer(pick(state, ['appearance', 'device']), action);
+  }
   return combinedReducer(state, action);
 }

@@ -67,8 +67,9 @@ function ProviderButton({
       authorizationEndpoint: `${server.baseUrl}/auth/oidc/${provider.id}/authorize`,
     });
 
-    if (response.type === 'error' && response.params.error !== 'access_denied')
+    if (response.type === 'error' && response.params.error !== 'access_denied') {
       setErrorMessage(t('errors.sign_in_failed'));
+    }
     if (response.type !== 'success') return;
     try {
       await dispatch(

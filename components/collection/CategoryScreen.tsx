@@ -55,10 +55,12 @@ function CategoryContent({ category }: { category: Category }) {
     : entriesInState;
 
   function renderContent() {
-    if (visibleEntries.length > 0)
+    if (visibleEntries.length > 0) {
       return <FollowedEntryList key={followState} entries={visibleEntries} />;
-    if (entriesInState.length > 0)
+    }
+    if (entriesInState.length > 0) {
       return <NoMatchesMessage filterText={filterText} onClear={() => setFilterText('')} />;
+    }
     return (
       <EmptyListMessage
         icon={emptyListIcons[followState]}

@@ -26,8 +26,9 @@ export const FollowedEntryRow = memo(function FollowedEntryRow({
   const today = useToday();
 
   function getReleaseText() {
-    if (entry.type !== 'person')
+    if (entry.type !== 'person') {
       return nextRelease && formatRegionalDate(nextRelease, today, 'medium');
+    }
     return nextRelease ? describeNextRelease(nextRelease, today) : t('collection.nothingUpcoming');
   }
   const releaseText = getReleaseText();

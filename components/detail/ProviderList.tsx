@@ -60,8 +60,9 @@ export function ProviderList({ itemId }: ProviderListProps) {
 
   function renderMessageRow() {
     if (providers) return <ListRow icon="globe-outline" label={t('detail.notStreaming')} />;
-    if (isOffline)
+    if (isOffline) {
       return <ListRow icon="cloud-offline-outline" label={t('detail.providersOffline')} />;
+    }
     return (
       <ListRow
         icon="refresh"

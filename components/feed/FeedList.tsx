@@ -80,7 +80,8 @@ function buildSectionRows(section: FeedSection, today: CalendarDate): FeedRow[] 
 function getSectionTitle(section: FeedSection, today: CalendarDate): string {
   if (section.period !== 'month') return t(`feed.period.${section.period}`);
   const { monthStart } = section;
-  if (monthStart === getMonthStart(today))
+  if (monthStart === getMonthStart(today)) {
     return t('feed.period.restOfMonth', { month: formatDate(monthStart, 'month') });
+  }
   return formatDate(monthStart, getYear(monthStart) === getYear(today) ? 'month' : 'monthWithYear');
 }

@@ -30,10 +30,11 @@ export const CandidateRow = memo(function CandidateRow(props: CandidateRowProps)
     style: styles.row,
   };
 
-  if (status === 'followed')
+  if (status === 'followed') {
     return (
       <ListRow {...rowProps} trailing={<Icon name="checkmark" size={26} color="secondaryText" />} />
     );
+  }
   return (
     <ListRow
       {...rowProps}
@@ -55,8 +56,9 @@ function describeCandidate(
   { match, status, entryType }: CandidateRowProps,
   today: CalendarDate,
 ): string {
-  if (status === 'followed' || status === 'unfollowed' || status === 'declined')
+  if (status === 'followed' || status === 'unfollowed' || status === 'declined') {
     return t(`imports.status.${status}`);
+  }
 
   const date = formatEntryDate({ ...match, type: entryType }, today);
   if (entryType === 'game') return date;

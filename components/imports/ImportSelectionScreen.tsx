@@ -22,12 +22,13 @@ export function ImportSelectionScreen() {
   const entryType = job?.kind === 'wishlist' ? 'game' : 'person';
 
   function renderContent() {
-    if (!job)
+    if (!job) {
       return error ? (
         <LoadFailureMessage error={error} onRetry={refetch} />
       ) : (
         <RowListPlaceholder />
       );
+    }
     if (summary) {
       return (
         <EmptyListMessage

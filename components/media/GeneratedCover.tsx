@@ -53,8 +53,9 @@ function CoverContent({ subject: { type, title }, width }: GeneratedCoverProps) 
       </AppText>
     );
   }
-  if (width < MIN_WIDTH_FOR_TITLE)
+  if (width < MIN_WIDTH_FOR_TITLE) {
     return <Icon name={mediaTypeIcons[type]} size={width * 0.4} color="onArtwork" />;
+  }
 
   const fontSize = width * (title.length > 30 ? 0.105 : 0.125);
   return (

@@ -62,7 +62,7 @@ function CalendarFeedControls() {
       </>
     );
   }
-  if (!feed)
+  if (!feed) {
     return (
       <PlaceholderBlock
         width="100%"
@@ -70,6 +70,7 @@ function CalendarFeedControls() {
         borderRadius={metrics.cardRadius}
       />
     );
+  }
   if (feed.url) return <CalendarFeedLink url={feed.url} />;
   return (
     <>

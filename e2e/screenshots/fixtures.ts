@@ -29,8 +29,9 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
 
   app: async ({ app, context, hasArtwork }, provide) => {
     if (!hasArtwork) {
-      for (const apiPath of ['/search', '/catalog/', '/imports'])
+      for (const apiPath of ['/search', '/catalog/', '/imports']) {
         await app.network.interceptRequests(apiPath, removeImageUrls);
+      }
     }
     await provide(app);
     // removeImageUrls can be in progress when the test ends.

@@ -37,8 +37,9 @@ export class AppDriver {
     const previewOptions = { ...options.previewOptions, serverUrl: this.api.url };
     await this.page.addInitScript(
       (storage) => {
-        if (location.protocol === 'http:' && localStorage.length === 0)
+        if (location.protocol === 'http:' && localStorage.length === 0) {
           Object.assign(localStorage, storage);
+        }
       },
       buildInitialStorage({ ...options, previewOptions }),
     );

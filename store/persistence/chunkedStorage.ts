@@ -40,8 +40,9 @@ function getChunkKey(name: string, index: number): string {
 
 function listChunkKeys(storedKeys: readonly string[], name: string): string[] {
   const keys: string[] = [];
-  while (storedKeys.includes(getChunkKey(name, keys.length)))
+  while (storedKeys.includes(getChunkKey(name, keys.length))) {
     keys.push(getChunkKey(name, keys.length));
+  }
   return keys;
 }
 

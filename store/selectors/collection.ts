@@ -59,12 +59,14 @@ function listFollowedEntries(
 ): FollowedEntry[] {
   const entries = follows.map((follow): FollowedEntry => {
     const item = catalog.itemsById[follow.targetId];
-    if (item)
+    if (item) {
       return { follow, entry: summarizeItem(item), nextRelease: getNextRelease(item, today) };
+    }
 
     const person = catalog.peopleById[follow.targetId];
-    if (!person)
+    if (!person) {
       return { follow, entry: summariesById[follow.targetId] ?? buildUnloadedEntry(follow) };
+    }
 
     const nextRelease = listWorks(person, catalog)
       .flatMap((work) => getNextRelease(work, today) ?? [])
