@@ -55,7 +55,7 @@ test('detail: loading and offline', async ({ app, context, captureScreen }) => {
   resumeLookup();
   await captureScreen('detail-providers-loading', app.getDetailTitle('Dune'));
   await context.setOffline(true);
-  await captureScreen('detail-offline', app.getText('Offline, showing saved data'));
+  await captureScreen('detail-offline', app.offlineBanner);
 });
 
 test('detail: error', async ({ app, captureScreen }) => {

@@ -66,7 +66,7 @@ async function removeImageUrls(route: Route) {
 }
 
 /** Waits until the images in the viewport are loaded and the markup has stopped changing. */
-async function waitUntilRendered(page: Page) {
+export async function waitUntilRendered(page: Page) {
   let previousMarkup = '';
 
   async function isRendered() {

@@ -1,4 +1,4 @@
-import { scrollDown, test } from './fixtures';
+import { scrollDown, test, waitUntilRendered } from './fixtures';
 
 test('feed: filled', async ({ app, page, context, launchAsLogin, captureScreen }) => {
   await launchAsLogin('premium', '/');
@@ -10,7 +10,7 @@ test('feed: filled', async ({ app, page, context, launchAsLogin, captureScreen }
   await app.selectTab('Recent');
   await captureScreen('feed-recent', app.getHeading('Last 7 days'));
   await app.selectTab('Upcoming');
-  await scrollDown(page, 0);
+  await waitUntilRendered(page);
   await context.setOffline(true);
   await captureScreen('feed-offline', app.offlineBanner);
 });
@@ -70,6 +70,14 @@ test('feed: notices', async ({ app, page, captureScreen }) => {
   await captureScreen('feed-session-expired-storage-full', app.getText(/^Changes aren’t saved/));
 });
 
+test('feed: damaged data', async ({ app, page, captureScreen }) => {
+  await app.launch('/', { guestFollows: ['Emberwake'] });
+  await app.waitUntilStored('catalog', 'Emberwake');
+  await page.evaluate(() => localStorage.setItem('dueout/queue/0', '{"version":'));
+  await page.reload();
+  await captureScreen('feed-damaged-data', app.getText(/^Some saved data was damaged/));
+});
+
 test('calendar: filled', async ({ app, page, context, launchAsLogin, captureScreen }) => {
   await launchAsLogin('premium', '/calendar');
   await captureScreen('calendar', app.getRow('Salt Meridian'));
@@ -77,7 +85,6 @@ test('calendar: filled', async ({ app, page, context, launchAsLogin, captureScre
   await captureScreen('calendar-menu', app.sheet);
   await app.getButton('Dismiss').tap({ position: { x: 5, y: 5 } });
   await app.tapButton('Next month');
-  await scrollDown(page, -100_000);
   await captureScreen('calendar-next-month', app.getHeading('Coming later'));
   await context.setOffline(true);
   await captureScreen('calendar-offline', app.offlineBanner);

@@ -39,7 +39,7 @@ export const SAMPLE_PLAYLIST_URL = 'https://www.deezer.com/playlist/1001';
 export type SampleFollow = string | ({ title: string } & Partial<FollowInput>);
 
 /** Returns the first entry with `title`: for "Dune", the movie. */
-export function findEntry(title: string) {
+function findEntry(title: string) {
   const entry = entries.find((candidate) => candidate.title === title);
   if (!entry) throw new Error(`the sample catalog has no entry with title "${title}"`);
   return entry;
