@@ -49,15 +49,19 @@ test('a request times out after 10 s, and the saved data stays', async ({ app, p
   await expect(app.offlineBanner).toBeVisible();
 });
 
-test('a queued follow that no longer fits waits for room, without the Paywall', async ({ app }) => {
+test('a queued follow that no longer fits waits for room, without the Paywall', async ({
+  app,
+  page,
+}) => {
   const member = await app.launchAsMember('/search', { follows: TEN_MOVIES.slice(1) });
-  const resumeRequests = await app.network.pauseRequests('/follows');
+  const restoreRequests = await app.network.abortRequests('/follows');
   await app.followFromSearch('Dune: Part Two');
+  await app.waitUntilStored('queue', 'film:693134');
+  await page.goto('/');
   await member.saveFollow('Salt Meridian');
 
-  resumeRequests();
+  await restoreRequests();
 
   await expect(app.toast).toContainText('A change didn’t fit in your free follows.');
-  await app.selectTab('Feed');
   await expect(app.getText('1 follow is waiting for room')).toBeVisible();
 });

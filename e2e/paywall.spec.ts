@@ -21,6 +21,18 @@ test('a guest at the limit signs in and purchases, and the follow completes', as
   await expect.poll(() => member.listFollowedTitles()).toHaveLength(11);
 });
 
+test('a follow that the server refuses with 402 opens the Paywall', async ({ app }) => {
+  const member = await app.launchAsMember('/search', { follows: TEN_MOVIES.slice(1) });
+  const resumeRequests = await app.network.pauseRequests('/follows');
+  await app.followFromSearch('Dune: Part Two');
+  await member.saveFollow('Salt Meridian');
+
+  resumeRequests();
+
+  await expect(app.getText('You’ve used all 10 free movie follows.')).toBeVisible();
+  expect(await member.listFollowedTitles()).not.toContain('Dune: Part Two');
+});
+
 test('a purchase completes the Hide that opened the Paywall', async ({ app }) => {
   const member = await app.launchAsMember('/category/game', { follows: ['Emberwake'] });
   await app.chooseMenuAction('Emberwake', 'Hide');

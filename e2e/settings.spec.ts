@@ -148,6 +148,8 @@ test("deletion removes a member's account and local data", async ({ app, api }) 
   await app.tapButton('Delete everything');
 
   await expect(app.getText('Guest')).toBeVisible();
+  // The toast slides in across the tab bar. A trial tap waits until it has stopped.
+  await app.toast.tap({ trial: true });
   await app.selectTab('Feed');
   await expect(app.getHeading(EMPTY_FEED)).toBeVisible();
   const newMember = await api.signIn(member.email);
