@@ -20,8 +20,7 @@ interface PosterGridProps {
 
 export const PosterGrid = memo(function PosterGrid({ entries, title }: PosterGridProps) {
   const { left, right } = useSafeAreaInsets();
-  const gridWidth =
-    Math.min(useWindowDimensions().width - left - right, metrics.maxListWidth) - 2 * GRID_PADDING;
+  const gridWidth = useWindowDimensions().width - left - right - 2 * GRID_PADDING;
   const columnCount = Math.round(gridWidth / TARGET_CELL_WIDTH);
   const posterWidth = gridWidth / columnCount - 2 * CELL_PADDING;
 

@@ -57,7 +57,7 @@ export function SearchScreen() {
   }
 
   return (
-    <Screen>
+    <Screen maxWidth="100%">
       <ScreenHeader title={t('search.title')} />
       <SearchField
         value={text}

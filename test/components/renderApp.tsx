@@ -11,7 +11,7 @@ import { createTestServices, type TestServices } from '../testServices';
 
 const FRAME_DURATION_MS = 16;
 
-export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
 interface RenderOptions {
