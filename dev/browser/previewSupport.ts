@@ -3,7 +3,8 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { savePreviewOptionsFromUrl } from './previewOptions';
 
-const MIN_FONT_SIZE = 10;
+/** The Detail title's minimum. A lower one would fit a title that a phone truncates. */
+const MIN_FONT_SIZE = 11;
 const DRAG_DISTANCE = 10;
 
 // The app's fields draw their own focus border, and a phone has no permanent scroll bars.

@@ -35,7 +35,8 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
     }
     await provide(app);
     // removeImageUrls can be in progress when the test ends.
-    await app.page.close();
+    // Offline, the paused requests that unrouteAll releases cannot change a shared login.
+    await context.setOffline(true);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
@@ -60,6 +61,10 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
 });
 
 async function removeImageUrls(route: Route) {
+  // route.fetch ignores context.setOffline.
+  const frame = route.request().frame();
+  if (!(await frame.evaluate(() => navigator.onLine))) return route.abort();
+
   const response = await route.fetch();
   const body = (await response.text()).replaceAll(/"(posterUrl|imageUrl)":/g, '"removedUrl":');
   await route.fulfill({ response, body });
