@@ -1,11 +1,11 @@
-import { groupBy, partition } from 'es-toolkit';
+import { partition, takeWhile } from 'es-toolkit';
 
 import { RECENT_DAY_COUNT } from '@/constants/limits';
 
 import type { CalendarDate } from './api.gen';
-import { addCalendarDays, getMonthStart } from './dates';
+import { addCalendarDays, getMonthStart, getPeriodEnd } from './dates';
 import type { FollowedRelease } from './followedReleases';
-import { hasExactDate, isUpcoming } from './releaseGroups';
+import { hasExactDate } from './releaseGroups';
 
 export interface FeedRelease extends FollowedRelease {
   /** The number of later dates of the same show that this row stands for. */
@@ -25,22 +25,17 @@ export function buildUpcomingSections(
   const tomorrow = addCalendarDays(today, 1);
   const weekEnd = addCalendarDays(today, 7);
 
-  const upcoming = releases.filter(({ release }) => isUpcoming(release, today));
+  const [, upcoming] = splitAfterDate(releases, addCalendarDays(today, -1));
   const [exact, imprecise] = partition(upcoming, ({ release }) => hasExactDate(release));
   const [outToday, afterToday] = splitAfterDate(exact, today);
   const [outTomorrow, afterTomorrow] = splitAfterDate(collapseShows(afterToday), tomorrow);
   const [outThisWeek, afterThisWeek] = splitAfterDate(afterTomorrow, weekEnd);
-  const releasesByMonth = groupBy(afterThisWeek, ({ release }) => getMonthStart(release.periodEnd));
 
   return omitEmptySections([
     { period: 'today', releases: outToday },
     { period: 'tomorrow', releases: outTomorrow },
     { period: 'nextWeek', releases: outThisWeek },
-    ...Object.entries(releasesByMonth).map(([monthStart, monthReleases]): FeedSection => ({
-      period: 'month',
-      monthStart,
-      releases: monthReleases,
-    })),
+    ...buildMonthSections(afterThisWeek),
     { period: 'later', releases: collapseShows(imprecise) },
   ]);
 }
@@ -50,26 +45,38 @@ export function buildRecentSections(
   releases: readonly FollowedRelease[],
   today: CalendarDate,
 ): FeedSection[] {
-  const firstDate = addCalendarDays(today, -RECENT_DAY_COUNT);
-  const recent = releases
-    .filter(
-      ({ release }) =>
-        hasExactDate(release) && release.periodEnd >= firstDate && release.periodEnd < today,
-    )
-    .reverse();
-  const [beforeYesterday, outYesterday] = splitAfterDate(recent, addCalendarDays(today, -2));
+  const [past] = splitAfterDate(releases, addCalendarDays(today, -1));
+  const [, recent] = splitAfterDate(past, addCalendarDays(today, -RECENT_DAY_COUNT - 1));
+  const exact = recent.filter(({ release }) => hasExactDate(release));
+  const [beforeYesterday, outYesterday] = splitAfterDate(exact, addCalendarDays(today, -2));
   const [outEarlier, outLastWeek] = splitAfterDate(beforeYesterday, addCalendarDays(today, -8));
 
   return omitEmptySections([
-    { period: 'yesterday', releases: outYesterday },
-    { period: 'lastWeek', releases: outLastWeek },
-    { period: 'earlier', releases: outEarlier },
+    { period: 'yesterday', releases: outYesterday.reverse() },
+    { period: 'lastWeek', releases: outLastWeek.reverse() },
+    { period: 'earlier', releases: outEarlier.reverse() },
   ]);
 }
 
-/** Returns the releases up to and including `date`, and those after it. */
-function splitAfterDate(releases: FeedRelease[], date: CalendarDate) {
-  return partition(releases, ({ release }) => release.periodEnd <= date);
+function buildMonthSections(releases: FeedRelease[]): FeedSection[] {
+  const sections: FeedSection[] = [];
+  let remaining = releases;
+  while (remaining[0]) {
+    const monthStart = getMonthStart(remaining[0].release.periodEnd);
+    const [inMonth, afterMonth] = splitAfterDate(remaining, getPeriodEnd(monthStart, 'month'));
+    sections.push({ period: 'month', monthStart, releases: inMonth });
+    remaining = afterMonth;
+  }
+  return sections;
+}
+
+/** Returns the releases up to and including `date`, and those after it. `releases` are in date order. */
+function splitAfterDate(
+  releases: readonly FeedRelease[],
+  date: CalendarDate,
+): [FeedRelease[], FeedRelease[]] {
+  const untilDate = takeWhile(releases, ({ release }) => release.periodEnd <= date);
+  return [untilDate, releases.slice(untilDate.length)];
 }
 
 /** Keeps the first episode date of each show and counts its later ones. */

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit';
 
+import { MEDIA_TYPES } from '@/constants/media';
 import type { CalendarDate } from '@/lib/api.gen';
 import type { Catalog } from '@/lib/catalog';
 import { buildRecentSections, buildUpcomingSections } from '@/lib/feed';
@@ -24,7 +25,10 @@ export const selectFollowedReleases = createSelector(
 
 const selectVisibleReleases = createSelector(
   [selectFollowedReleases, selectFeedTypes],
-  (releases, feedTypes) => releases.filter(({ release }) => feedTypes.includes(release.item.type)),
+  (releases, feedTypes) =>
+    feedTypes.length === MEDIA_TYPES.length
+      ? releases
+      : releases.filter(({ release }) => feedTypes.includes(release.item.type)),
 );
 
 export const selectUpcomingSections = createSelector(
