@@ -7,6 +7,7 @@ import (
 	"slices"
 	"time"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"dueout.app/server/internal/database"
@@ -14,7 +15,11 @@ import (
 	"dueout.app/server/internal/sliceutil"
 )
 
-const userPageSize = 1000
+const (
+	userPageSize = 1000
+	// concurrentPageCount lets MySQL work on one page while the server processes another.
+	concurrentPageCount = 2
+)
 
 // claimUsersQuery locks the users rows too. The foreign keys of the page's inserts would otherwise
 // wait for them, and deadlock with a request that locks a user and then writes the preferences.
@@ -33,6 +38,14 @@ const deviceSessionsQuery = `
 
 // enqueueDueMessages evaluates each user who is due at passTime, with one transaction for each page.
 func (s *Service) enqueueDueMessages(ctx context.Context, passTime time.Time) error {
+	var group errgroup.Group
+	for range concurrentPageCount {
+		group.Go(func() error { return s.enqueuePages(ctx, passTime) })
+	}
+	return group.Wait()
+}
+
+func (s *Service) enqueuePages(ctx context.Context, passTime time.Time) error {
 	logger := newDueReleaseLogger(passTime)
 	for {
 		var users []model.Preferences
