@@ -54,16 +54,16 @@ export async function startDevServer({ purpose, port, env }: DevServerOptions): 
     log = (log + text).slice(-MAX_LOG_LENGTH);
   });
 
-  async function stop() {
+  async function stopServer() {
     serverProcess.kill();
     await closed;
   }
 
   if (!(await waitUntilHealthy(url, serverProcess))) {
-    await stop();
+    await stopServer();
     throw new Error(`The dev server did not start at ${url}:\n${log}`);
   }
-  return { url, stop };
+  return { url, stop: stopServer };
 }
 
 /** The name is the same on each run in one checkout, so test databases do not accumulate. */
