@@ -57,7 +57,8 @@ function CoverContent({ subject: { type, title }, width }: GeneratedCoverProps) 
     return <Icon name={mediaTypeIcons[type]} size={width * 0.4} color="onArtwork" />;
   }
 
-  const fontSize = width * (title.length > 30 ? 0.105 : 0.125);
+  const isLong = title.length > 30 || title.split(' ').some((word) => word.length > 11);
+  const fontSize = width * (isLong ? 0.105 : 0.125);
   return (
     <View style={[styles.titledCover, { padding: width * 0.09 }]}>
       <View style={[styles.watermark, { top: width * 0.08, right: -width * 0.18 }]}>
